@@ -1,0 +1,19 @@
+import { Ionicons, type IoniconsIconName } from "@react-native-vector-icons/ionicons";
+import type { ReactNode } from "react";
+
+import { useTheme } from "../../contexts/ThemeContext";
+import type { ColorName } from "../../theme";
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Always decorative: the control that holds it supplies the accessible name. */
+export function Icon({ name, size = 22, color = "text" }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

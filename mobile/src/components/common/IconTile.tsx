@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useTheme } from "../../contexts/ThemeContext";
+import { radius, tones, type Tone } from "../../theme";
+import { Icon, type IconName } from "./Icon";
+
+interface IconTileProps {
+  icon: IconName;
+  tone?: Tone;
+}
+
+export function IconTile({ icon, tone = "primary" }: IconTileProps): ReactNode {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.tile, { backgroundColor: colors[tones[tone].container] }]}>
+      <Icon name={icon} color={tones[tone].content} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 44,
+    height: 44,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.tile,
+  },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { sizes, spacing } from "../../theme";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+
+interface StackHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** "close" is for flows that cover the tabs. Both go back. */
+  leadingButton?: "back" | "close";
+  /** One `IconButton` at the end of the row. */
+  action?: ReactNode;
+}
+
+const LEADING_BUTTONS = {
+  back: { icon: "chevron-back", label: "Back" },
+  close: { icon: "close", label: "Close" },
+} as const;
+
+export function StackHeader({
+  title,
+  subtitle,
+  leadingButton = "back",
+  action,
+}: StackHeaderProps): ReactNode {
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.header}>
+      <IconButton {...LEADING_BUTTONS[leadingButton]} onPress={() => navigation.goBack()} />
+      <View style={styles.titles}>
+        <AppText role="heading" variant="heading" isCentered>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="footnote" color="textSecondary" isCentered>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.action}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  titles: { flex: 1 },
+  action: { minWidth: sizes.touchTarget },
+});

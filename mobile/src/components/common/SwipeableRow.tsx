@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import { useTheme } from "../../contexts/ThemeContext";
+import { spacing, tones, type Tone } from "../../theme";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { SpringPressable } from "./SpringPressable";
+
+export interface SwipeAction {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  onPress(): void;
+}
+
+interface SwipeableRowProps {
+  /** Shortcuts, hidden from screen readers: each action also needs a visible control elsewhere. */
+  actions: SwipeAction[];
+  children: ReactNode;
+}
+
+/** Reveals `actions` on a left swipe. In a recycling list, give it the item's id as its key. */
+export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactNode {
+  const { colors } = useTheme();
+
+  function renderActions(swipeable: SwipeableMethods): ReactNode {
+    return (
+      <View aria-hidden style={styles.actions}>
+        {actions.map(({ label, icon, tone, onPress }) => (
+          <SpringPressable
+            key={label}
+            tabIndex={-1}
+            pressedScale={1}
+            onPress={() => {
+              swipeable.close();
+              onPress();
+            }}
+            style={[styles.action, { backgroundColor: colors[tones[tone].container] }]}>
+            <Icon name={icon} color={tones[tone].content} />
+            <AppText variant="label" color={tones[tone].content} maxFontSizeMultiplier={1.3}>
+              {label}
+            </AppText>
+          </SpringPressable>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      overshootRight={false}
+      renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
+      childrenContainerStyle={{ backgroundColor: colors.surface }}>
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row" },
+  action: {
+    alignItems: "center",
+    justifyContent: "center",
+    minWidth: 76,
+    paddingHorizontal: spacing.sm,
+  },
+});
