@@ -3,7 +3,9 @@ import path from "node:path";
 
 import { MASCOT_LEVELS } from "../src/services/mascotStateMachine";
 import { renderIcons } from "./mascot/icons";
+import { MASCOT_RIVE_DOCUMENT } from "./mascot/riveDocument";
 import { renderStill, STILL_MOODS } from "./mascot/stills";
+import { compileRiveFile } from "./rive/compileRiveFile";
 import { encodeWav } from "./sounds/encodeWav";
 import { SOUNDS } from "./sounds/sounds";
 import { SAMPLE_RATE, synthesizeSound } from "./sounds/synthesizeSound";
@@ -16,6 +18,7 @@ async function writeAsset(relativePath: string, content: Buffer): Promise<void> 
 }
 
 async function generateAssets(): Promise<void> {
+  await writeAsset("mascot/mascot.riv", compileRiveFile(MASCOT_RIVE_DOCUMENT));
   for (const level of MASCOT_LEVELS) {
     for (const mood of STILL_MOODS) {
       await writeAsset(`mascot/level-${level}-${mood}.webp`, await renderStill(level, mood));

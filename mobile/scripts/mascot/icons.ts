@@ -13,14 +13,14 @@ const ICON_LEVEL = 5;
 const ICON_PIXEL_SIZE = 1024;
 const ICON_VIEWPORT: Viewport = { centerX: CENTER_X, centerY: 106, size: 216 };
 /** Android guarantees only the central circle, 66/108 of the width, of an adaptive icon. */
-const ADAPTIVE_VIEWPORT: Viewport = { centerX: CENTER_X, centerY: 108, size: 284 };
+const ADAPTIVE_VIEWPORT: Viewport = { centerX: CENTER_X, centerY: 106, size: 284 };
 
 /** Two leaves stay legible at 24 dp, where the crown does not. */
 const NOTIFICATION_LEVEL = 2;
 const NOTIFICATION_PIXEL_SIZE = 96;
 const NOTIFICATION_VIEWPORT: Viewport = { centerX: CENTER_X, centerY: 108, size: 168 };
 
-const SILHOUETTE_POSE: Pose = {
+const BODY_ONLY_POSE: Pose = {
   shadow: { opacity: 0 },
   crownSparkles: { opacity: 0 },
   growth: createScale(1),
@@ -33,7 +33,7 @@ function renderMascot(viewport: Viewport, pose: Pose = {}): Sharp {
 
 /** White on transparent, with the face cut out. */
 function renderSilhouette(level: MascotLevel, viewport: Viewport, pixelSize: number): Sharp {
-  const poses = [getLevelPose(level), getMoodPose("idle"), SILHOUETTE_POSE];
+  const poses = [getLevelPose(level), getMoodPose("idle"), BODY_ONLY_POSE];
   const mascot = renderSvg(MASCOT_SCENE, poses, viewport, pixelSize);
   const face = renderSvg({ children: [OPEN_EYES, IDLE_MOUTH] }, [], viewport, pixelSize);
   return sharp({
@@ -49,7 +49,7 @@ export function renderIcons(): Record<string, Sharp> {
   return {
     // The App Store refuses an icon with an alpha channel.
     "app-icon.png": renderMascot(ICON_VIEWPORT).flatten({ background: COLORS.tealPale }),
-    "adaptive-foreground.png": renderMascot(ADAPTIVE_VIEWPORT, { crownSparkles: { opacity: 0 } }),
+    "adaptive-foreground.png": renderMascot(ADAPTIVE_VIEWPORT, BODY_ONLY_POSE),
     "adaptive-monochrome.png": renderSilhouette(ICON_LEVEL, ADAPTIVE_VIEWPORT, ICON_PIXEL_SIZE),
     "splash-logo.png": renderMascot(ICON_VIEWPORT),
     "notification-icon.png": renderSilhouette(

@@ -22,3 +22,8 @@ export function clampMascotLevel(level: number): MascotLevel {
 export function getLevelStateName(level: MascotLevel): string {
   return `level${level}`;
 }
+
+/** The artboard is blank until the state machine enters the state of a level. */
+export function isLevelState(stateName: string): boolean {
+  return MASCOT_LEVELS.map(getLevelStateName).includes(stateName);
+}
