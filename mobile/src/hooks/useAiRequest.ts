@@ -1,0 +1,79 @@
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
+
+import type { ApiClient } from "../api/client";
+import { getProblemCode } from "../api/errors";
+import { useApi } from "./useApi";
+import { useAppSelector } from "./useStore";
+
+const AI_TIMEOUT_MS = 20_000;
+
+/** Spread these into the generated API function. */
+export interface AiCallOptions {
+  client: ApiClient;
+  signal: AbortSignal;
+  timeout: number;
+}
+
+export interface AiFailure {
+  /** The server's problem code, "offline", or null. */
+  code: string | null;
+  message: string;
+}
+
+export interface AiRequest<Input, Output> {
+  /** Resolves to null when the call fails or is cancelled. */
+  send(input: Input): Promise<Output | null>;
+  /** Aborts a pending call and clears `failure`. */
+  cancel(): void;
+  isPending: boolean;
+  failure: AiFailure | null;
+}
+
+class OfflineError extends Error {}
+
+function describeFailure(error: Error): AiFailure {
+  if (error instanceof OfflineError) return { code: "offline", message: "You're offline" };
+  const code = getProblemCode(error);
+  if (code === "ai_quota_exceeded") {
+    return { code, message: "That's all the AI help for today. It's back tomorrow." };
+  }
+  return { code, message: "Couldn't generate, try again" };
+}
+
+/** Runs an AI call with the deadline, cancellation and error texts that all of them share. */
+export function useAiRequest<Input, Output>(
+  callApi: (input: Input, options: AiCallOptions) => Promise<Output>,
+): AiRequest<Input, Output> {
+  const client = useApi();
+  const isOnline = useAppSelector(state => state.device.isOnline);
+  const controller = useRef<AbortController>(null);
+  useEffect(() => () => controller.current?.abort(), []);
+
+  const mutation = useMutation({
+    mutationFn: async ({ input, signal }: { input: Input; signal: AbortSignal }) => {
+      if (!isOnline) throw new OfflineError("The device is offline");
+      return callApi(input, { client, signal, timeout: AI_TIMEOUT_MS });
+    },
+  });
+
+  function cancel(): void {
+    controller.current?.abort();
+    mutation.reset();
+  }
+
+  async function send(input: Input): Promise<Output | null> {
+    controller.current?.abort();
+    controller.current = new AbortController();
+    const { signal } = controller.current;
+    const output = await mutation.mutateAsync({ input, signal }).catch(() => null);
+    return signal.aborted ? null : output;
+  }
+
+  return {
+    send,
+    cancel,
+    isPending: mutation.isPending,
+    failure: mutation.error && describeFailure(mutation.error),
+  };
+}

@@ -1,0 +1,58 @@
+import type { QueryClient } from "@tanstack/react-query";
+
+import { type ApiClient, createApiClient } from "./api/client";
+import { migrateDatabase } from "./database/schema";
+import { SECOND_MS } from "./domain/dates";
+import type { Services } from "./services";
+import { clearDeviceData, handleTokenRefusal } from "./store/auth";
+import { tickClock } from "./store/clock";
+import { connectivityChanged, foregroundChanged } from "./store/deviceSlice";
+import { appLaunched, appStopped } from "./store/events";
+import { createQueryClient } from "./store/queries";
+import { type AppStore, createStore } from "./store/store";
+import { attemptSync, requestSync } from "./store/sync";
+import { createRetryLoop } from "./sync/retryLoop";
+
+/** The app without its screens. It also runs alone, when the system starts a background task. */
+export interface Runtime {
+  api: ApiClient;
+  queryClient: QueryClient;
+  services: Services;
+  store: AppStore;
+  dispose(): void;
+}
+
+export function createRuntime(services: Services): Runtime {
+  migrateDatabase(services.database);
+
+  const api = createApiClient(services, refusal => store.dispatch(handleTokenRefusal(refusal)));
+  const queryClient = createQueryClient();
+  const syncLoop = createRetryLoop(signal => store.dispatch(attemptSync(signal)));
+  const store: AppStore = createStore({ api, queryClient, services, syncLoop });
+  const { dispatch, getState } = store;
+
+  const tickInterval = setInterval(() => {
+    if (getState().device.isInForeground) dispatch(tickClock());
+  }, SECOND_MS);
+
+  const subscriptions = [
+    services.connectivity.onChange(isOnline => dispatch(connectivityChanged(isOnline))),
+    services.device.onForegroundChange(isInForeground => {
+      dispatch(foregroundChanged(isInForeground));
+      dispatch(tickClock());
+    }),
+    services.pushGateway.onMessage(() => void dispatch(requestSync())),
+  ];
+
+  if (getState().auth.status === "signedOut") void dispatch(clearDeviceData());
+  dispatch(tickClock());
+  dispatch(appLaunched());
+
+  function dispose(): void {
+    clearInterval(tickInterval);
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    dispatch(appStopped());
+  }
+
+  return { api, queryClient, services, store, dispose };
+}

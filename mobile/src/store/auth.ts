@@ -1,0 +1,93 @@
+import { getAuthHeaders, type TokenRefusal } from "../api/client";
+import { type AuthSession, deleteMe, signOut as revokeToken } from "../api/generated";
+import { authStatusValue, readUser } from "../database/account";
+import { putRows } from "../database/rows";
+import { clearDatabase } from "../database/schema";
+import { reportedTimeZoneValue } from "../sync/timeZone";
+import { authStatusChanged } from "./authSlice";
+import { accountCleared } from "./events";
+import { requestSync } from "./sync";
+import type { AppThunk } from "./types";
+
+/**
+ * Removes what an account leaves outside the database. It also runs on every signed-out launch,
+ * which finishes an interrupted clearing and drops a keychain item that outlived a reinstall.
+ */
+export function clearDeviceData(): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { services }) => {
+    const { files, geofence, notifications, secureStorage } = services;
+    const clearGeofences = async (): Promise<void> => {
+      await geofence.setRegions([]);
+      await geofence.acknowledgeEvents((await geofence.getEvents()).map(event => event.fireId));
+    };
+    await Promise.allSettled([
+      secureStorage.deleteToken(),
+      notifications.cancelAll(),
+      clearGeofences(),
+      files.deleteAll(),
+    ]);
+  };
+}
+
+function clearAccount(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { services }) => {
+    clearDatabase(services.database);
+    dispatch(accountCleared());
+    return dispatch(clearDeviceData());
+  };
+}
+
+/** Stores a sign-in. Data that waits on the phone is kept for the same user only. */
+export function completeSignIn({ token, user }: AuthSession): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { queryClient, services: { database, secureStorage } }) => {
+    const storedUser = readUser(database);
+    if (storedUser && storedUser.id !== user.id) await dispatch(clearAccount());
+
+    await secureStorage.setToken(token);
+    database.runTransaction(() => {
+      // The stored row of a returning user may hold an edit that is still queued.
+      if (storedUser?.id !== user.id) putRows(database, "users", [user]);
+      reportedTimeZoneValue.write(database, user.timezone);
+      authStatusValue.write(database, "signedIn");
+    });
+    queryClient.removeQueries();
+    dispatch(authStatusChanged("signedIn"));
+  };
+}
+
+/** Clears the phone at once, offline too. A token that cannot be revoked expires from disuse. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api, services }) => {
+    const headers = await getAuthHeaders(services);
+    void services.pushGateway
+      .unregister()
+      .finally(() => revokeToken({ client: api, headers, auth: undefined }))
+      .catch(() => undefined);
+    await dispatch(clearAccount());
+  };
+}
+
+export function handleTokenRefusal(refusal: TokenRefusal): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    if (getState().auth.status !== "signedIn") return;
+    void services.pushGateway.unregister().catch(() => undefined);
+    if (refusal === "account_deleted") return dispatch(clearAccount());
+
+    authStatusValue.write(services.database, "expired");
+    dispatch(authStatusChanged("expired"));
+  };
+}
+
+/** Rejects, with the phone untouched, unless the server confirms the deletion. */
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api }) => {
+    try {
+      await deleteMe({ client: api });
+    } catch (error) {
+      // If only the reply was lost, this sync is answered with account_deleted.
+      void dispatch(requestSync());
+      throw error;
+    }
+    await dispatch(handleTokenRefusal("account_deleted"));
+  };
+}

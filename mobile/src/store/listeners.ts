@@ -1,0 +1,14 @@
+import { addPermissionListeners } from "./permissions";
+import { addPushListeners } from "./push";
+import { addQueryListeners } from "./queries";
+import { addSyncListeners } from "./sync";
+import { addTimerListeners } from "./timer";
+import type { StartListening } from "./types";
+
+export function addListeners(startListening: StartListening): void {
+  addQueryListeners(startListening);
+  addSyncListeners(startListening);
+  addPushListeners(startListening);
+  addPermissionListeners(startListening);
+  addTimerListeners(startListening);
+}

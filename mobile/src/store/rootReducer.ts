@@ -1,0 +1,34 @@
+import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
+
+import { authStatusValue } from "../database/account";
+import { readOutbox } from "../database/outbox";
+import type { Services } from "../services";
+import { authSlice } from "./authSlice";
+import { deviceSlice, readCalendar } from "./deviceSlice";
+import { accountCleared } from "./events";
+import { appearanceValue, interfaceSlice } from "./interfaceSlice";
+import { outboxSlice } from "./outboxSlice";
+import { timerSlice, timerValue } from "./timerSlice";
+
+const reduceSlices = combineSlices(authSlice, deviceSlice, interfaceSlice, outboxSlice, timerSlice);
+
+export type RootState = ReturnType<typeof reduceSlices>;
+
+/** Clearing the account resets every slice but the device's. */
+export function reduceRootState(state: RootState | undefined, action: UnknownAction): RootState {
+  return reduceSlices(accountCleared.match(action) ? { device: state?.device } : state, action);
+}
+
+export function readStoredState({ database, device }: Services): RootState {
+  return {
+    auth: { status: authStatusValue.read(database) },
+    device: {
+      ...deviceSlice.getInitialState(),
+      isInForeground: device.isInForeground(),
+      calendar: readCalendar(device, Date.now()),
+    },
+    interface: { ...interfaceSlice.getInitialState(), appearance: appearanceValue.read(database) },
+    outbox: { ...outboxSlice.getInitialState(), entries: readOutbox(database) },
+    timer: timerValue.read(database),
+  };
+}
