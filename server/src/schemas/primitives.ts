@@ -1,0 +1,61 @@
+import { z } from "zod";
+
+/** PostgreSQL stores neither NUL nor a lone surrogate. */
+const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+const MAX_INSTANT_LENGTH = "2027-01-11T09:00:00.000000000Z".length;
+
+export function isStorableText(text: string): boolean {
+  return !UNSTORABLE_CHARACTER.test(text);
+}
+
+function isSupportedYear(isoText: string): boolean {
+  return isoText >= "1900" && isoText < "3000";
+}
+
+/** Trimmed text. Zod counts its length in code points, as JSON Schema and PostgreSQL do. */
+export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(minLength)
+    .max(maxLength)
+    .refine(isStorableText, "Must not contain NUL or a lone surrogate");
+}
+
+export function createIntegerSchema(minimum: number, maximum: number): z.ZodNumber {
+  return z.int().min(minimum).max(maximum);
+}
+
+export const uuidSchema = z.uuid().toLowerCase();
+
+export const instantSchema = z.iso
+  .datetime()
+  .refine(
+    text => isSupportedYear(text) && text.length <= MAX_INSTANT_LENGTH,
+    "Must be in the years 1900 to 2999, with at most 9 fractional digits",
+  );
+
+export const dateSchema = z.iso.date().refine(isSupportedYear, "Must be in the years 1900 to 2999");
+
+export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Must be HH:mm");
+
+/** 0 is Sunday. */
+export const weekdaySchema = createIntegerSchema(0, 6);
+
+export const weekdaysSchema = z
+  .array(weekdaySchema)
+  .max(7)
+  .refine(weekdays => new Set(weekdays).size === weekdays.length, "Must not repeat a weekday");
+
+function isTimeZone(name: string): boolean {
+  // Newer runtimes also accept offsets such as "+01:00", which are not zone names.
+  if (!/^[a-z]/i.test(name)) return false;
+  try {
+    new Intl.DateTimeFormat("en", { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timezoneSchema = z.string().max(64).refine(isTimeZone, "Must be an IANA time zone");

@@ -1,0 +1,66 @@
+import { z } from "zod";
+import { uuidSchema } from "../schemas/primitives.js";
+import { tombstoneSchema } from "../schemas/rows.js";
+import { collections, usersCollection } from "./collections.js";
+
+export const MAX_CHANGES_PER_REQUEST = 500;
+export const MAX_ROWS_PER_RESPONSE = 2_000;
+
+const syncCursorSchema = z.int().min(0);
+
+const syncChangesSchema = z
+  .object(
+    Object.fromEntries(
+      collections.map(collection => {
+        const { name, schema } = collection;
+        const item = collection === usersCollection ? schema : z.union([schema, tombstoneSchema]);
+        return [name, z.array(item).optional()];
+      }),
+    ),
+  )
+  .meta({ id: "SyncChanges" });
+
+export const syncRequestSchema = z
+  .object({ syncCursor: syncCursorSchema, changes: syncChangesSchema })
+  .meta({ id: "SyncRequest" });
+
+/** What the server requires of the request as a whole. Each change is then validated alone. */
+export const syncEnvelopeSchema = z.object({
+  syncCursor: syncCursorSchema,
+  changes: z
+    .partialRecord(z.enum(collections.map(({ name }) => name)), z.array(z.unknown()))
+    .refine(
+      changes => Object.values(changes).flat().length <= MAX_CHANGES_PER_REQUEST,
+      `Must hold at most ${MAX_CHANGES_PER_REQUEST} changes`,
+    )
+    .default({}),
+});
+
+const rejectedChangeSchema = z
+  .object({
+    collection: z.enum(collections.map(({ name }) => name)),
+    id: z.string(),
+    code: z.enum(["stale", "invalid", "limit_exceeded"]),
+    storedRow: z.union([...collections.map(({ schema }) => schema), tombstoneSchema, z.null()]),
+  })
+  .meta({ id: "RejectedChange" });
+
+export const syncResponseSchema = z
+  .object({
+    syncCursor: syncCursorSchema,
+    hasMore: z.boolean(),
+    changes: syncChangesSchema,
+    rejectedChanges: z.array(rejectedChangeSchema),
+  })
+  .meta({ id: "SyncResponse" });
+
+export const pageQuerySchema = z.object({
+  cursor: uuidSchema.optional().meta({ description: "nextCursor of the previous page." }),
+  limit: z.coerce.number().int().min(1).max(MAX_ROWS_PER_RESPONSE).default(200),
+});
+
+export const idParamsSchema = z.object({ id: uuidSchema });
+
+export type SyncEnvelope = z.infer<typeof syncEnvelopeSchema>;
+export type RejectedChange = z.infer<typeof rejectedChangeSchema>;
+export type SyncResponse = z.infer<typeof syncResponseSchema>;
