@@ -9,7 +9,7 @@ interface ButtonRowProps {
   children: ReactNode;
 }
 
-/** Lays buttons out side by side, and stacks them when their labels no longer fit. */
+/** Lays buttons or tiles out side by side, and stacks them when their text no longer fits. */
 export function ButtonRow({ growingIndex, children }: ButtonRowProps): ReactNode {
   return (
     <View style={styles.row}>

@@ -15,5 +15,14 @@ interface IconProps {
 /** Always decorative: the control that holds it supplies the accessible name. */
 export function Icon({ name, size = 22, color = "text" }: IconProps): ReactNode {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  // The glyph is empty until the icon font has loaded, so its width is reserved.
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={{ minWidth: size }}
+    />
+  );
 }

@@ -10,7 +10,7 @@ interface IntegerInputOptions {
   minDigitCount?: number;
 }
 
-interface IntegerInput {
+export interface IntegerInput {
   inputProps: TextInputProps & { value: string };
   error: string | undefined;
   /** Replaces the value from outside the input, and discards the typed text and its error. */

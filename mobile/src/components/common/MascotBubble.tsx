@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../theme";
+import type { MascotImageMood } from "../mascot/mascotStills";
+import { AppText } from "./AppText";
+import { Card } from "./Card";
+import { UserMascot } from "./UserMascot";
+
+interface MascotBubbleProps {
+  title: string;
+  message: string;
+  mood?: MascotImageMood;
+}
+
+export function MascotBubble({ title, message, mood }: MascotBubbleProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <UserMascot mood={mood} size={96} />
+      <Card accessibilityLabel={`${title}. ${message}`} style={styles.bubble}>
+        <AppText variant="rowTitle">{title}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {message}
+        </AppText>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  bubble: { flex: 1, borderBottomLeftRadius: 6 },
+});

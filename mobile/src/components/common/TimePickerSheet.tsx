@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from "react";
+
+import type { LocalTime } from "../../domain/dates";
+import { formatTime } from "../../domain/format";
+import { useCalendar } from "../../hooks/useCalendar";
+import { Button } from "./Button";
+import { ButtonRow } from "./ButtonRow";
+import { Chip } from "./Chip";
+import { ChipRow } from "./ChipRow";
+import { Sheet } from "./Sheet";
+import { TimePicker } from "./TimePicker";
+
+interface TimePickerSheetProps {
+  isVisible: boolean;
+  title?: string;
+  time: LocalTime | null;
+  onSelect(time: LocalTime): void;
+  /** Adds a "No time" button. */
+  onClear?(): void;
+  /** Also called after `onSelect` and `onClear`. */
+  onClose(): void;
+}
+
+const DEFAULT_TIME = "09:00";
+const SHORTCUT_TIMES = ["09:00", "13:00", "18:00"];
+
+/** To open it over another sheet, render it among that sheet's children. */
+export function TimePickerSheet({
+  isVisible,
+  title = "Pick a time",
+  time,
+  onSelect,
+  onClear,
+  onClose,
+}: TimePickerSheetProps): ReactNode {
+  const { uses24HourClock } = useCalendar();
+  const [draftTime, setDraftTime] = useState<LocalTime | null>(null);
+  const shownTime = draftTime ?? time ?? DEFAULT_TIME;
+
+  function confirmTime(): void {
+    onSelect(shownTime);
+    onClose();
+  }
+
+  function clearTime(): void {
+    onClear?.();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={title}
+      onClose={onClose}
+      onDismissed={() => setDraftTime(null)}
+      footer={
+        <ButtonRow>
+          {onClear && <Button label="No time" variant="secondary" onPress={clearTime} />}
+          <Button label="Set time" onPress={confirmTime} />
+        </ButtonRow>
+      }>
+      <TimePicker time={shownTime} onChange={setDraftTime} />
+      <ChipRow label="Shortcuts">
+        {SHORTCUT_TIMES.map(shortcutTime => (
+          <Chip
+            key={shortcutTime}
+            label={formatTime(shortcutTime, uses24HourClock)}
+            isSelected={shortcutTime === shownTime}
+            onPress={() => setDraftTime(shortcutTime)}
+          />
+        ))}
+      </ChipRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+
+import { formatCount } from "../../domain/format";
+import { FOCUS_MINUTES_RANGE } from "../../domain/timer";
+import { Button } from "../common/Button";
+import { Chip } from "../common/Chip";
+import { ChipRow } from "../common/ChipRow";
+import { ListRow } from "../common/ListRow";
+import { RowGroup } from "../common/RowGroup";
+import { Sheet } from "../common/Sheet";
+import { Stepper } from "../common/Stepper";
+import { UserMascot } from "../common/UserMascot";
+
+interface SessionLengthSheetProps {
+  isVisible: boolean;
+  minutes: number;
+  defaultMinutes: number;
+  onMinutesChange(minutes: number): void;
+  onStart(minutes: number): void;
+  onClose(): void;
+}
+
+const QUICK_START_MINUTES = 5;
+const PRESET_MINUTES = [10, 15, 25, 45];
+
+export function SessionLengthSheet({
+  isVisible,
+  minutes,
+  defaultMinutes,
+  onMinutesChange,
+  onStart,
+  onClose,
+}: SessionLengthSheetProps): ReactNode {
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title="How long this time?"
+      message={`Your usual stays at ${formatCount(defaultMinutes, "minute")}.`}
+      mascot={<UserMascot />}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}>
+      <RowGroup tone="primary">
+        <ListRow
+          title={`Just ${QUICK_START_MINUTES} minutes`}
+          titleColor="primary"
+          subtitle="Hard to begin? Start small, right now."
+          icon="play"
+          onPress={() => onStart(QUICK_START_MINUTES)}
+        />
+      </RowGroup>
+      <ChipRow label="Session length">
+        {PRESET_MINUTES.map(presetMinutes => (
+          <Chip
+            key={presetMinutes}
+            label={`${presetMinutes} min`}
+            tone="muted"
+            isLarge
+            isSelected={presetMinutes === minutes}
+            onPress={() => onMinutesChange(presetMinutes)}
+          />
+        ))}
+      </ChipRow>
+      <Stepper
+        label="This session"
+        value={minutes}
+        {...FOCUS_MINUTES_RANGE}
+        step={5}
+        unit="min"
+        onChange={onMinutesChange}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+/** The full-screen flows, which cover the tab bar. */
+export type AttackFlowParamList = Record<never, never>;

@@ -1,0 +1,6 @@
+export type RemindersStackParamList = {
+  Reminders: undefined;
+};
+
+/** The full-screen flows, which cover the tab bar. */
+export type RemindersFlowParamList = Record<never, never>;

@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from "react";
+
+import { ButtonRow } from "../../components/common/ButtonRow";
+import { NotificationPermissionNotice } from "../../components/common/NotificationPermissionNotice";
+import { Screen } from "../../components/common/Screen";
+import { CycleProgress } from "../../components/focus/CycleProgress";
+import { FocusHeader } from "../../components/focus/FocusHeader";
+import { StartControls } from "../../components/focus/StartControls";
+import { TimerControls } from "../../components/focus/TimerControls";
+import { TimerDial } from "../../components/focus/TimerDial";
+import { TimerNotice } from "../../components/focus/TimerNotice";
+import { TodayTile } from "../../components/focus/TodayTile";
+import { useKeepAwake } from "../../hooks/useKeepAwake";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { useUser } from "../../hooks/useUser";
+import type { FocusStackParamList, TabScreenProps } from "../../navigation/routes";
+import { startSession } from "../../store/timer";
+
+export function FocusScreen({
+  navigation,
+}: TabScreenProps<FocusStackParamList, "Focus">): ReactNode {
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const timer = useAppSelector(state => state.timer.current);
+  const [pickedMinutes, setPickedMinutes] = useState<number | null>(null);
+  useKeepAwake(timer.phase !== "idle" && !timer.countdown.isPaused);
+
+  if (!user) return null;
+  const nextSessionMinutes = pickedMinutes ?? user.focusMinutes;
+
+  function startTimer(focusMinutes: number): void {
+    dispatch(startSession({ focusMinutes }));
+    setPickedMinutes(null);
+  }
+
+  return (
+    <Screen
+      header={
+        <FocusHeader
+          onOpenAlbum={() => navigation.navigate("AlbumTab")}
+          onOpenStats={() => navigation.navigate("Stats")}
+        />
+      }>
+      <TimerDial timer={timer} nextSessionMinutes={nextSessionMinutes} />
+      <CycleProgress timer={timer} />
+      <TimerNotice timer={timer} />
+      {timer.phase === "idle" ? (
+        <>
+          <StartControls
+            minutes={nextSessionMinutes}
+            defaultMinutes={user.focusMinutes}
+            onMinutesChange={setPickedMinutes}
+            onStart={startTimer}
+          />
+          <ButtonRow>
+            <TodayTile onPress={() => navigation.navigate("Stats", { segment: "day" })} />
+          </ButtonRow>
+        </>
+      ) : (
+        <TimerControls timer={timer} />
+      )}
+      <NotificationPermissionNotice
+        isNeeded={timer.phase !== "idle"}
+        reason="Pip can tell you when time is up, even with your phone locked."
+        consequence="The timer keeps running, but you won't hear it end outside the app."
+      />
+    </Screen>
+  );
+}
