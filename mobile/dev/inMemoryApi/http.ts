@@ -10,6 +10,7 @@ export interface ApiRequest {
 export interface ApiReply {
   status: number;
   body?: unknown;
+  headers?: Record<string, string>;
 }
 
 export interface AuthenticatedRequest extends ApiRequest {

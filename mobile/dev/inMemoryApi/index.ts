@@ -64,7 +64,7 @@ export function createInMemoryApi(): InMemoryApi {
     if (!reply) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
 
     const { status, body } = reply;
-    const headers = { date: new Date().toUTCString() };
+    const headers = { date: new Date().toUTCString(), ...reply.headers };
     const response = { status, statusText: "", headers, config, data: JSON.stringify(body) };
     if (status < 400) return response;
     throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);

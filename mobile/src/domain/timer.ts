@@ -117,8 +117,8 @@ export function stopTimer(timer: ActiveTimer, now: number): TimerTransition {
   if (timer.phase === "break") return { timer: endBreak(timer, now) };
 
   const session = createSession(timer, now);
-  return {
-    timer: { phase: "idle", completedInCycle: 0, idleSince: now },
-    session: session.actualMinutes >= 1 ? session : undefined,
-  };
+  if (session.actualMinutes === 0) {
+    return { timer: { phase: "idle", completedInCycle: timer.completedInCycle, idleSince: now } };
+  }
+  return { timer: { phase: "idle", completedInCycle: 0, idleSince: now }, session };
 }
