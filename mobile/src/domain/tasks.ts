@@ -1,0 +1,88 @@
+import { z } from "zod";
+
+import type { Task } from "../api/generated";
+import { type LocalDate, type LocalTime, toInstant } from "./dates";
+
+export const MAX_TITLE_LENGTH = 120;
+export const ESTIMATED_MINUTES_RANGE = { min: 1, max: 480 };
+
+/** A stored task, or a routine's day that is not stored yet. Both are written the same way. */
+export type PlanTask = Omit<Task, "updatedAt">;
+
+/** The fields that the task editor changes. */
+export interface TaskDraft {
+  title: string;
+  dueDate: LocalDate;
+  scheduledTime: LocalTime | null;
+  estimatedMinutes: number | null;
+  notifyAtTime: boolean;
+}
+
+export type NewTask = Pick<PlanTask, "id" | "title" | "dueDate"> & Partial<PlanTask>;
+
+/** Trims the text and turns pasted line breaks and control characters into one space. */
+export function createTitleSchema(tooShortMessage: string, minLength: number = 1): z.ZodString {
+  return z
+    .string()
+    .overwrite(text => text.replace(/[\s\u0000-\u001f]+/g, " ").trim())
+    .min(minLength, tooShortMessage)
+    .max(MAX_TITLE_LENGTH, `Keep it to ${MAX_TITLE_LENGTH} characters`);
+}
+
+export const taskTitleSchema = createTitleSchema("Give the task a name");
+
+export const taskDraftSchema = z.object({
+  title: taskTitleSchema,
+  dueDate: z.iso.date(),
+  scheduledTime: z.string().nullable(),
+  estimatedMinutes: z
+    .int()
+    .min(ESTIMATED_MINUTES_RANGE.min)
+    .max(ESTIMATED_MINUTES_RANGE.max)
+    .nullable(),
+  notifyAtTime: z.boolean(),
+});
+
+/** Sets every field, because the server keeps its stored value for an absent one. */
+export function buildTask(fields: NewTask, now: number): PlanTask {
+  return {
+    goalId: null,
+    weekIndex: null,
+    routineId: null,
+    routineDate: null,
+    scheduledTime: null,
+    estimatedMinutes: null,
+    notifyAtTime: false,
+    done: false,
+    doneAt: null,
+    skipped: false,
+    createdAt: toInstant(now),
+    ...fields,
+  };
+}
+
+export function toTaskDraft(task: Pick<PlanTask, keyof TaskDraft>): TaskDraft {
+  return {
+    title: task.title,
+    dueDate: task.dueDate,
+    scheduledTime: task.scheduledTime ?? null,
+    estimatedMinutes: task.estimatedMinutes ?? null,
+    notifyAtTime: task.notifyAtTime ?? false,
+  };
+}
+
+function getSortKey(task: PlanTask): string {
+  return [task.dueDate, task.scheduledTime ?? "", task.createdAt ?? "", task.id].join(" ");
+}
+
+/** By date, untimed tasks first. `done` has no effect, so a row stays put when it is toggled. */
+export function sortTasks(tasks: PlanTask[]): PlanTask[] {
+  return [...tasks].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}
+
+/** The latest timed task that is due, else the first untimed one, else the next timed one. */
+export function selectNextTask(todayTasks: PlanTask[], time: LocalTime): PlanTask | null {
+  const openTasks = sortTasks(todayTasks.filter(task => !task.done));
+  const dueTasks = openTasks.filter(task => task.scheduledTime && task.scheduledTime <= time);
+  return dueTasks.at(-1) ?? openTasks[0] ?? null;
+}
