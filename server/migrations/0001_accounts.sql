@@ -45,10 +45,16 @@ CREATE TABLE password_resets (
 CREATE TABLE push_tokens (
   auth_token_id uuid PRIMARY KEY REFERENCES auth_tokens ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  token varchar(512) NOT NULL UNIQUE,
+  token text NOT NULL,
   platform text NOT NULL
 );
 CREATE INDEX ON push_tokens (user_id);
+
+-- Deleted accounts whose media directory may still exist. The hash identifies the directory
+-- without retaining the user id.
+CREATE TABLE media_purges (
+  user_id_hash bytea PRIMARY KEY
+);
 
 -- The layout that rate-limiter-flexible's PostgreSQL store requires.
 CREATE TABLE rate_limits (

@@ -21,6 +21,10 @@ export const DEFAULT_LIMITS = {
   exportsPerUser: { points: 10, durationSeconds: HOUR },
   rowsPerUser: 500_000,
   eventStreamsPerUser: 20,
+  mediaBytesPerUser: 5 * 1024 ** 3,
+  aiCallsPerUserPerDay: 100,
+  /** Under the app's 20-second timeout, so that the app receives the server's error. */
+  aiTimeoutMs: 18_000,
 };
 
 export type Limits = typeof DEFAULT_LIMITS;

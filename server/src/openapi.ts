@@ -1,8 +1,10 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry } from "@asteasolutions/zod-to-openapi";
 import { accountPaths } from "./account/openapi.js";
+import { aiPaths } from "./ai/openapi.js";
 import { authPaths } from "./auth/openapi.js";
 import { healthPaths } from "./http/health.js";
 import { describeProblem } from "./http/openapi.js";
+import { mediaPaths } from "./media/openapi.js";
 import { pushPaths } from "./push/openapi.js";
 import { syncPaths } from "./sync/openapi.js";
 
@@ -11,6 +13,8 @@ const pathsByTag = {
   auth: authPaths,
   account: accountPaths,
   sync: syncPaths,
+  ai: aiPaths,
+  media: mediaPaths,
   push: pushPaths,
 };
 

@@ -4,5 +4,3 @@ import { createTextSchema } from "../schemas/primitives.js";
 export const pushTokenSchema = z
   .object({ token: createTextSchema(1, 512), platform: createTextSchema(1, 32) })
   .meta({ id: "PushToken" });
-
-export type PushToken = z.infer<typeof pushTokenSchema>;
