@@ -1,4 +1,5 @@
 import { type Event as RiveEvent, Rive, RuntimeLoader } from "@rive-app/canvas";
+import riveWasm from "@rive-app/canvas/rive.wasm";
 import { Asset } from "expo-asset";
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "react";
 
@@ -8,7 +9,7 @@ import type { MascotAnimationProps } from "../../src/services/nativeViews";
 import { type MascotPlayer, useMascotPlayer } from "../../src/services/useMascotPlayer";
 
 // By default the runtime downloads its WebAssembly from a CDN.
-RuntimeLoader.setWasmUrl(Asset.fromModule(require("@rive-app/canvas/rive.wasm")).uri);
+RuntimeLoader.setWasmUrl(Asset.fromModule(riveWasm).uri);
 RuntimeLoader.setWasmFallbackUrl(null);
 // The preview drives the file through the same features as rive-react-native does on the phone.
 Rive.suppressDeprecationWarnings = ["state-machine-inputs", "state-change-events"];

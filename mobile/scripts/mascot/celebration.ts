@@ -48,12 +48,12 @@ function createSquash(amount: number): KeyFrame[] {
   return [
     [0, 1],
     [CROUCH, 1 + amount],
-    [CROUCH + 6, 1 - amount / 5],
-    [FIRST_APEX, 1],
+    [CROUCH + 6, 1 - amount / 6],
+    [FIRST_APEX - 4, 1],
     [FIRST_LANDING, 1, "easeOut"],
     [SECOND_CROUCH, 1 + amount],
-    [SECOND_CROUCH + 6, 1 - amount / 5],
-    [SECOND_APEX, 1],
+    [SECOND_CROUCH + 6, 1 - amount / 6],
+    [SECOND_APEX - 2, 1],
     [SECOND_LANDING, 1, "easeOut"],
     [SECOND_LANDING + 6, 1 + amount / 2],
     [STANDING, 1],
@@ -131,7 +131,7 @@ function createConfettiTracks(apex: { x: number; y: number }, index: number): No
 export const CELEBRATION_TRACKS: Tracks = {
   jump: {
     // The flower of level 4 leaves 17 units free above it, of which a breath takes 4.
-    y: createHops(GROUND_Y, GROUND_Y - 13, GROUND_Y - 10),
+    y: createHops(GROUND_Y, GROUND_Y - 12, GROUND_Y - 9),
     rotation: createHops(0, -4, 4),
     scaleX: createSquash(0.09),
     scaleY: createSquash(-0.13),
