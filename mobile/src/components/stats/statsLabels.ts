@@ -70,7 +70,7 @@ export function findPeakIndex(bars: ChartBar[]): number | null {
 
 export function summarizeChart(segment: StatsSegment, bars: ChartBar[]): string {
   const peakBar = bars[findPeakIndex(bars) ?? -1];
-  if (!peakBar) return `No focus time in this ${segment}`;
+  if (!peakBar) return `No focus time this ${segment}`;
 
   const activeCount = bars.filter(bar => bar.minutes > 0).length;
   const activeUnits = formatCount(activeCount, segment === "day" ? "hour" : "day");
