@@ -16,6 +16,8 @@ export type * from "./remindersRoutes";
 export type AuthStackParamList = {
   SignIn: undefined;
   CreateAccount: { email?: string; password?: string } | undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
 };
 
 export type FocusStackParamList = {
@@ -25,6 +27,8 @@ export type FocusStackParamList = {
 
 export type MeStackParamList = {
   Me: undefined;
+  Notifications: undefined;
+  ChangePassword: undefined;
 };
 
 export type TabParamList = {

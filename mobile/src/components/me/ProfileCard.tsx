@@ -1,0 +1,58 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import type { User } from "../../api/generated";
+import { spacing } from "../../theme";
+import { AppText } from "../common/AppText";
+import { Card } from "../common/Card";
+import { IconButton } from "../common/IconButton";
+import { UserMascot } from "../common/UserMascot";
+import { EditNameSheet } from "./EditNameSheet";
+import { SyncStatusLine } from "./SyncStatusLine";
+
+/** The window width, in units of the font scale, under which the text needs Pip's room. */
+const MIN_WIDTH_FOR_MASCOT = 280;
+const COMPACT_WIDTH = 360;
+
+export function ProfileCard({ user }: { user: User }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const [isEditing, setIsEditing] = useState(false);
+
+  return (
+    <Card style={styles.card}>
+      {width / fontScale >= MIN_WIDTH_FOR_MASCOT && (
+        <UserMascot size={width < COMPACT_WIDTH ? 52 : 72} />
+      )}
+      <View style={styles.texts}>
+        <AppText variant="heading">{user.displayName}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {user.authSubject}
+        </AppText>
+        <SyncStatusLine />
+      </View>
+      <IconButton
+        icon="pencil"
+        label="Edit name"
+        variant="plain"
+        onPress={() => setIsEditing(true)}
+      />
+      <EditNameSheet
+        isVisible={isEditing}
+        displayName={user.displayName}
+        onClose={() => setIsEditing(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  texts: { flex: 1, marginLeft: spacing.xs, marginRight: -spacing.md },
+});

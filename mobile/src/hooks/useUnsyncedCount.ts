@@ -1,0 +1,9 @@
+import { countUnsyncedMedia } from "../database/unsyncedMedia";
+import { useLocalQuery } from "./useLocalQuery";
+import { useAppSelector } from "./useStore";
+
+/** How many changes and album uploads exist on this phone only. */
+export function useUnsyncedCount(): number {
+  const changeCount = useAppSelector(state => state.outbox.entries.length);
+  return changeCount + useLocalQuery(["unsyncedMediaCount"], ["albumItems"], countUnsyncedMedia);
+}
