@@ -1,0 +1,13 @@
+import { z } from "zod";
+import { instantSchema, uuidSchema } from "../schemas/primitives.js";
+
+export const albumItemParamsSchema = z.object({ id: uuidSchema });
+
+/** The text fields of an upload. */
+export const uploadFieldsSchema = z.object({
+  id: uuidSchema,
+  taskId: uuidSchema,
+  takenAt: instantSchema,
+});
+
+export type UploadFields = z.infer<typeof uploadFieldsSchema>;
