@@ -83,8 +83,9 @@ function listRemainingLabels({ blocks, maxBlockCount }: ReplanInput): string[] {
   );
 }
 
+/** Smoothed, so that one completed session does not outrank a long record. */
 function getCompletionRate({ completedCount, abandonedCount }: SessionTotals): number {
-  return completedCount / (completedCount + abandonedCount);
+  return (completedCount + 1) / (completedCount + abandonedCount + 4);
 }
 
 function buildInsight({ lengths, highSlotCandidates, lowSlotCandidates }: InsightInput): object {

@@ -10,6 +10,7 @@ import { createLogger } from "../src/logger.js";
 import { startServer, stopOnSignal } from "../src/server.js";
 import { runCommand } from "../src/startup.js";
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from "./database.js";
+import { createFakeAi } from "./fakeLanguageModel.js";
 import { createFakeMailer } from "./fakeMailer.js";
 import { LOOPBACK_LIMITS } from "./limits.js";
 import { createTestLogins, TEST_LOGINS } from "./testLogins.js";
@@ -26,10 +27,12 @@ await runCommand(async () => {
   await applyMigrations(config.DATABASE_URL);
 
   const configured = createDependencies(config, createLogger(config.LOG_LEVEL, pretty()));
+  const fakeAi = createFakeAi();
   const fakeMailer = createFakeMailer();
   const dependencies = {
     ...configured,
     limits: LOOPBACK_LIMITS,
+    languageModel: configured.languageModel ?? fakeAi.languageModel,
     mailer: configured.mailer ?? fakeMailer,
   };
   await createTestLogins(dependencies);
@@ -43,6 +46,7 @@ await runCommand(async () => {
   app.get("/dev/mail", (request, response) => {
     response.json(fakeMailer.findMail(String(request.query.to)));
   });
+  app.use(fakeAi.router);
   app.use(createTileRouter());
   app.use(createApp(dependencies));
 

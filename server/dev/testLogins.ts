@@ -3,6 +3,7 @@ import type { AppDependencies } from "../src/dependencies.js";
 import type { SyncedRow } from "../src/sync/collection.js";
 import { ownedCollections } from "../src/sync/collections.js";
 import { writeRows } from "../src/sync/writeRows.js";
+import { seedSampleAlbum } from "./sampleAlbum.js";
 import { createSampleCalendar } from "./sampleCalendar.js";
 import {
   buildSampleFires,
@@ -28,7 +29,10 @@ export async function createTestLogins(dependencies: AppDependencies): Promise<v
     const { rowCount } = await pool.query("SELECT FROM users WHERE auth_subject = $1", [email]);
     if (rowCount !== 0) continue;
     const { user } = await signUp(pool, { email, password, displayName: label, timezone });
-    if (login === FULL_LOGIN) await writeSampleData(dependencies, user.id);
+    if (login === FULL_LOGIN) {
+      await writeSampleData(dependencies, user.id);
+      await seedSampleAlbum(dependencies, user.id);
+    }
   }
 }
 
