@@ -5,6 +5,7 @@ import { listRows } from "./accounts";
 import { aiRoutes } from "./aiRoutes";
 import { albumRoutes } from "./albumRoutes";
 import { createAuthService } from "./authService";
+import { collectionRoutes } from "./collectionRoutes";
 import { type ApiReply, type ApiRequest, createProblem } from "./http";
 import { syncRoutes } from "./syncRoutes";
 
@@ -14,7 +15,7 @@ export type Interceptor = (
   forward: () => ApiReply,
 ) => ApiReply | null | Promise<ApiReply | null>;
 
-/** A stand-in for the server, with the routes that the app calls. */
+/** A stand-in for the server, with its routes, for tests of the app. */
 export interface InMemoryApi {
   adapter: AxiosAdapter;
   requests: ApiRequest[];
@@ -39,7 +40,13 @@ function parseRequest(config: InternalAxiosRequestConfig): ApiRequest {
 
 export function createInMemoryApi(): InMemoryApi {
   const auth = createAuthService();
-  const routes = { ...auth.routes, ...syncRoutes, ...aiRoutes, ...albumRoutes };
+  const routes = {
+    ...auth.routes,
+    ...syncRoutes,
+    ...collectionRoutes,
+    ...aiRoutes,
+    ...albumRoutes,
+  };
   const requests: ApiRequest[] = [];
   let interceptor: Interceptor | null = null;
 

@@ -50,7 +50,7 @@ function mergeRows(row: StoredRow, storedRow: StoredRow | null): StoredRow {
 }
 
 /** Stores the row and returns null, or returns why it was rejected. */
-function applyChange(
+export function applyChange(
   account: Account,
   collection: WritableCollection,
   pushedRow: StoredRow,
