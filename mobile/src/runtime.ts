@@ -8,7 +8,9 @@ import { clearDeviceData, handleTokenRefusal } from "./store/auth";
 import { tickClock } from "./store/clock";
 import { connectivityChanged, foregroundChanged } from "./store/deviceSlice";
 import { appLaunched, appStopped } from "./store/events";
+import { handleGeofenceEvent, handleNotificationEvent } from "./store/notifications";
 import { createQueryClient } from "./store/queries";
+import { reconcileNotifications } from "./store/reconcileNotifications";
 import { type AppStore, createStore } from "./store/store";
 import { attemptSync, requestSync } from "./store/sync";
 import { createRetryLoop } from "./sync/retryLoop";
@@ -28,7 +30,10 @@ export function createRuntime(services: Services): Runtime {
   const api = createApiClient(services, refusal => store.dispatch(handleTokenRefusal(refusal)));
   const queryClient = createQueryClient();
   const syncLoop = createRetryLoop(signal => store.dispatch(attemptSync(signal)));
-  const store: AppStore = createStore({ api, queryClient, services, syncLoop });
+  const notificationLoop = createRetryLoop(signal =>
+    store.dispatch(reconcileNotifications(signal)),
+  );
+  const store: AppStore = createStore({ api, notificationLoop, queryClient, services, syncLoop });
   const { dispatch, getState } = store;
 
   const tickInterval = setInterval(() => {
@@ -38,9 +43,12 @@ export function createRuntime(services: Services): Runtime {
   const subscriptions = [
     services.connectivity.onChange(isOnline => dispatch(connectivityChanged(isOnline))),
     services.device.onForegroundChange(isInForeground => {
-      dispatch(foregroundChanged(isInForeground));
+      // What ended before the change was announced by the previous state: the app or a notification.
       dispatch(tickClock());
+      dispatch(foregroundChanged(isInForeground));
     }),
+    services.notifications.onEvent(event => dispatch(handleNotificationEvent(event))),
+    services.geofence.onEvent(() => void dispatch(handleGeofenceEvent())),
     services.pushGateway.onMessage(() => void dispatch(requestSync())),
   ];
 

@@ -12,6 +12,7 @@ import { PlanStack } from "./PlanStack";
 import { RemindersStack } from "./RemindersStack";
 import type { TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
+import { useNotificationNavigation } from "./useNotificationNavigation";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -39,6 +40,8 @@ function getTabOptions(name: keyof TabParamList): BottomTabNavigationOptions {
 }
 
 export function TabNavigator(): ReactNode {
+  useNotificationNavigation();
+
   return (
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}

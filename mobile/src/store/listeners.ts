@@ -1,3 +1,4 @@
+import { addNotificationListeners } from "./notifications";
 import { addPermissionListeners } from "./permissions";
 import { addPushListeners } from "./push";
 import { addQueryListeners } from "./queries";
@@ -11,4 +12,5 @@ export function addListeners(startListening: StartListening): void {
   addPushListeners(startListening);
   addPermissionListeners(startListening);
   addTimerListeners(startListening);
+  addNotificationListeners(startListening);
 }

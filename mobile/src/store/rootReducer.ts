@@ -7,10 +7,18 @@ import { authSlice } from "./authSlice";
 import { deviceSlice, readCalendar } from "./deviceSlice";
 import { accountCleared } from "./events";
 import { appearanceValue, interfaceSlice } from "./interfaceSlice";
+import { notificationsSlice } from "./notificationsSlice";
 import { outboxSlice } from "./outboxSlice";
 import { timerSlice, timerValue } from "./timerSlice";
 
-const reduceSlices = combineSlices(authSlice, deviceSlice, interfaceSlice, outboxSlice, timerSlice);
+const reduceSlices = combineSlices(
+  authSlice,
+  deviceSlice,
+  interfaceSlice,
+  notificationsSlice,
+  outboxSlice,
+  timerSlice,
+);
 
 export type RootState = ReturnType<typeof reduceSlices>;
 
@@ -28,6 +36,7 @@ export function readStoredState({ database, device }: Services): RootState {
       calendar: readCalendar(device, Date.now()),
     },
     interface: { ...interfaceSlice.getInitialState(), appearance: appearanceValue.read(database) },
+    notifications: notificationsSlice.getInitialState(),
     outbox: { ...outboxSlice.getInitialState(), entries: readOutbox(database) },
     timer: timerValue.read(database),
   };

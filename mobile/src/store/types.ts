@@ -14,6 +14,7 @@ import type { RootState } from "./rootReducer";
 /** The third argument of every thunk, and `extra` in every listener. */
 export interface Dependencies {
   api: ApiClient;
+  notificationLoop: RetryLoop;
   queryClient: QueryClient;
   services: Services;
   syncLoop: RetryLoop;

@@ -14,10 +14,15 @@ function createTimerNotification(
   return { id: `timer:${timer.sessionId}:${name}`, data: {}, ...content };
 }
 
+export function isCountdownId(notificationId: string): boolean {
+  return notificationId.includes(":countdown:");
+}
+
 function planCountdown(timer: ActiveTimer): PlannedNotification {
   const endsAt = getEndsAt(timer.countdown);
   const phaseName = timer.phase === "focus" ? "Focus" : "Break";
-  return createTimerNotification(timer, `${timer.phase}-countdown`, {
+  // The tray reports only ids, so the id changes with the content.
+  return createTimerNotification(timer, `countdown:${timer.phase}:${endsAt ?? "paused"}`, {
     kind: "countdown",
     fireAt: timer.countdown.changedAt,
     ...(endsAt === null

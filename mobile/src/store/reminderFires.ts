@@ -1,0 +1,84 @@
+import type { ReminderFire } from "../api/generated";
+import type { Change } from "../database/changes";
+import { defineLocalValue } from "../database/localValue";
+import { readRelevantFires, readReminders } from "../database/reminders";
+import { getRow } from "../database/rows";
+import {
+  advanceFires,
+  type FireCheckpoint,
+  getBackfillStart,
+  MAX_ZONE_DIFFERENCE_MS,
+} from "../domain/reminders/advanceFires";
+import { confirmFire, snoozeFire } from "../domain/reminders/fires";
+import type { Reminder } from "../domain/reminders/types";
+import type { GeofenceEvent } from "../services/geofence";
+import { commitChanges } from "./commit";
+import type { AppThunk } from "./types";
+
+const checkpointValue = defineLocalValue<FireCheckpoint | null>("fireCheckpoint", null);
+
+interface RecordOptions {
+  now: number;
+  geofenceEvents: GeofenceEvent[];
+  /** Fires to include in the result, however old they are. */
+  fireIds: string[];
+}
+
+interface RecordedFires {
+  reminders: Reminder[];
+  /** Up to date even when `isStored` is false, so that a full disk silences no reminder. */
+  fires: ReminderFire[];
+  isStored: boolean;
+}
+
+/** Stores the fires that have started or expired since the previous call. */
+export function recordFires(options: RecordOptions): AppThunk<RecordedFires> {
+  return (dispatch, getState, { services: { database, device } }) => {
+    const { now, geofenceEvents } = options;
+    const { timeZone } = getState().device.calendar;
+    const nextCheckpoint = { checkedAt: now, timeZone };
+    const checkpoint = checkpointValue.read(database) ?? nextCheckpoint;
+
+    const reminders = readReminders(database);
+    const fires = readRelevantFires(
+      database,
+      getBackfillStart(checkpoint, now) - MAX_ZONE_DIFFERENCE_MS,
+      [...options.fireIds, ...geofenceEvents.map(event => event.fireId)],
+    );
+    const changedFires = advanceFires({
+      reminders,
+      fires,
+      geofenceEvents,
+      checkpoint,
+      platform: device.platform,
+      timeZone,
+      now,
+    });
+
+    const changes = changedFires.map<Change>(row => ({
+      collection: "reminderFires",
+      row,
+      fixedUpdatedAt: row.updatedAt,
+    }));
+    const isStored = dispatch(
+      commitChanges(changes, () => checkpointValue.write(database, nextCheckpoint)),
+    );
+    const firesById = new Map([...fires, ...changedFires].map(fire => [fire.id, fire]));
+    return { reminders, fires: [...firesById.values()], isStored };
+  };
+}
+
+export type FireAnswer = "done" | "snooze";
+
+/** Repeating an answer changes nothing. Returns whether the fire changed. */
+export function answerFire(fireId: string, answer: FireAnswer): AppThunk<boolean> {
+  return (dispatch, _getState, { services: { database } }) => {
+    const fire = getRow(database, "reminderFires", fireId);
+    const reminder = fire && getRow(database, "reminders", fire.reminderId);
+    if (!fire || !reminder) return false;
+
+    const applyAnswer = answer === "done" ? confirmFire : snoozeFire;
+    const row = applyAnswer(fire, reminder, Date.now());
+    return row !== fire && dispatch(commitChanges([{ collection: "reminderFires", row }]));
+  };
+}
