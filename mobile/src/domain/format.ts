@@ -1,6 +1,13 @@
 import moment from "moment-timezone";
 
-import { getLocalTime, type LocalDate, type LocalTime, SECOND_MS } from "./dates";
+import {
+  addDays,
+  getLocalTime,
+  type LocalDate,
+  type LocalTime,
+  SECOND_MS,
+  WEEKDAYS_FROM_MONDAY,
+} from "./dates";
 
 export interface TimeSettings {
   timeZone: string;
@@ -10,6 +17,24 @@ export interface TimeSettings {
 /** `pattern` uses moment's tokens, such as "dddd D MMMM". */
 export function formatDate(date: LocalDate, pattern: string): string {
   return moment.utc(date).format(pattern);
+}
+
+/** "Today", "Tomorrow", "Yesterday" or "Monday 18 January", with the year when it is another. */
+export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+  if (date === today) return "Today";
+  if (date === addDays(today, 1)) return "Tomorrow";
+  if (date === addDays(today, -1)) return "Yesterday";
+  const isSameYear = date.slice(0, 4) === today.slice(0, 4);
+  return formatDate(date, isSameYear ? "dddd D MMMM" : "dddd D MMMM YYYY");
+}
+
+/** "Every day", "Weekdays", "Weekends" or "Mon, Wed, Sun". */
+export function formatWeekdays(weekdays: readonly number[]): string {
+  const orderedWeekdays = WEEKDAYS_FROM_MONDAY.filter(weekday => weekdays.includes(weekday));
+  if (orderedWeekdays.length === 7) return "Every day";
+  if (orderedWeekdays.join() === "1,2,3,4,5") return "Weekdays";
+  if (orderedWeekdays.join() === "6,0") return "Weekends";
+  return orderedWeekdays.map(weekday => moment.weekdaysShort(weekday)).join(", ");
 }
 
 export function formatTime(time: LocalTime, uses24HourClock: boolean): string {
