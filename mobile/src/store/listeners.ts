@@ -2,6 +2,7 @@ import { addNotificationListeners } from "./notifications";
 import { addPermissionListeners } from "./permissions";
 import { addPushListeners } from "./push";
 import { addQueryListeners } from "./queries";
+import { addRunListeners } from "./run";
 import { addSyncListeners } from "./sync";
 import { addTimerListeners } from "./timer";
 import type { StartListening } from "./types";
@@ -12,5 +13,6 @@ export function addListeners(startListening: StartListening): void {
   addPushListeners(startListening);
   addPermissionListeners(startListening);
   addTimerListeners(startListening);
+  addRunListeners(startListening);
   addNotificationListeners(startListening);
 }

@@ -9,6 +9,7 @@ import { accountCleared } from "./events";
 import { appearanceValue, interfaceSlice } from "./interfaceSlice";
 import { notificationsSlice } from "./notificationsSlice";
 import { outboxSlice } from "./outboxSlice";
+import { runSlice, runValue } from "./runSlice";
 import { timerSlice, timerValue } from "./timerSlice";
 
 const reduceSlices = combineSlices(
@@ -17,6 +18,7 @@ const reduceSlices = combineSlices(
   interfaceSlice,
   notificationsSlice,
   outboxSlice,
+  runSlice,
   timerSlice,
 );
 
@@ -38,6 +40,7 @@ export function readStoredState({ database, device }: Services): RootState {
     interface: { ...interfaceSlice.getInitialState(), appearance: appearanceValue.read(database) },
     notifications: notificationsSlice.getInitialState(),
     outbox: { ...outboxSlice.getInitialState(), entries: readOutbox(database) },
+    run: { ...runSlice.getInitialState(), current: runValue.read(database) },
     timer: timerValue.read(database),
   };
 }

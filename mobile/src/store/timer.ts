@@ -11,6 +11,7 @@ import {
 import { commitChanges } from "./commit";
 import { clockTicked } from "./events";
 import { completionCelebrated } from "./interfaceSlice";
+import { selectActiveRun } from "./runSlice";
 import { timerChanged, type TimerState, timerValue } from "./timerSlice";
 import type { AppThunk, StartListening } from "./types";
 
@@ -63,7 +64,7 @@ export function startSession(options: StartOptions = {}): AppThunk {
     dispatch(catchUpTimer(now));
     const timer = getState().timer.current;
     const user = readUser(services.database);
-    if (timer.phase !== "idle" || !user) return;
+    if (timer.phase !== "idle" || !user || selectActiveRun(getState())) return;
 
     const session = {
       sessionId: services.device.generateId(),
