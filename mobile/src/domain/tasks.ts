@@ -1,13 +1,20 @@
 import { z } from "zod";
 
 import type { Task } from "../api/generated";
-import { type LocalDate, type LocalTime, toInstant } from "./dates";
+import { getWeekStart, type LocalDate, type LocalTime, toInstant } from "./dates";
 
 export const MAX_TITLE_LENGTH = 120;
 export const ESTIMATED_MINUTES_RANGE = { min: 1, max: 480 };
 
 /** A stored task, or a routine's day that is not stored yet. Both are written the same way. */
 export type PlanTask = Omit<Task, "updatedAt">;
+
+/** A task with what its row shows of its goal and routine. Each is null without that row. */
+export interface TaskItem {
+  task: PlanTask;
+  goalTitle: string | null;
+  stepCount: number | null;
+}
 
 /** The fields that the task editor changes. */
 export interface TaskDraft {
@@ -69,6 +76,16 @@ export function toTaskDraft(task: Pick<PlanTask, keyof TaskDraft>): TaskDraft {
     estimatedMinutes: task.estimatedMinutes ?? null,
     notifyAtTime: task.notifyAtTime ?? false,
   };
+}
+
+/**
+ * A goal's task belongs to its week, not to its Monday. One that the user gave another day, or a
+ * time, is listed under that day until the day has passed.
+ */
+export function isWeekTask(task: PlanTask, today: LocalDate): boolean {
+  const weekStart = getWeekStart(today);
+  if (!task.goalId || task.dueDate < weekStart) return false;
+  return task.dueDate < today || (task.dueDate === weekStart && !task.scheduledTime);
 }
 
 function getSortKey(task: PlanTask): string {

@@ -21,7 +21,8 @@ export type AuthStackParamList = {
 };
 
 export type FocusStackParamList = {
-  Focus: undefined;
+  /** `taskId` links the next session: null to no task, undefined to the proposed one. */
+  Focus: { taskId?: string | null } | undefined;
   Stats: { segment: StatsSegment } | undefined;
 };
 

@@ -1,8 +1,8 @@
 // @ts-nocheck
 
-import type { Client, Options as Options2, TDataShape } from './client';
-import type { ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, ConfirmPasswordResetData, ConfirmPasswordResetErrors, ConfirmPasswordResetResponses, DeleteMeData, DeleteMeErrors, DeleteMeResponses, DeletePushTokenData, DeletePushTokenErrors, DeletePushTokenResponses, ExportAccountData, ExportAccountErrors, ExportAccountResponses, GetAuthOptionsData, GetAuthOptionsErrors, GetAuthOptionsResponses, GetLivenessData, GetLivenessErrors, GetLivenessResponses, GetMeData, GetMeErrors, GetMeResponses, GetReadinessData, GetReadinessErrors, GetReadinessResponses, ListAlbumItemsData, ListAlbumItemsErrors, ListAlbumItemsResponses, ListAttackBlocksData, ListAttackBlocksErrors, ListAttackBlocksResponses, ListAttackRunsData, ListAttackRunsErrors, ListAttackRunsResponses, ListFocusSessionsData, ListFocusSessionsErrors, ListFocusSessionsResponses, ListGoalsData, ListGoalsErrors, ListGoalsResponses, ListInsightsData, ListInsightsErrors, ListInsightsResponses, ListReminderFiresData, ListReminderFiresErrors, ListReminderFiresResponses, ListRemindersData, ListRemindersErrors, ListRemindersResponses, ListRoutinesData, ListRoutinesErrors, ListRoutinesResponses, ListTasksData, ListTasksErrors, ListTasksResponses, PatchMeData, PatchMeErrors, PatchMeResponses, PutAttackBlockData, PutAttackBlockErrors, PutAttackBlockResponses, PutAttackRunData, PutAttackRunErrors, PutAttackRunResponses, PutFocusSessionData, PutFocusSessionErrors, PutFocusSessionResponses, PutGoalData, PutGoalErrors, PutGoalResponses, PutMeData, PutMeErrors, PutMeResponses, PutPushTokenData, PutPushTokenErrors, PutPushTokenResponses, PutReminderData, PutReminderErrors, PutReminderFireData, PutReminderFireErrors, PutReminderFireResponses, PutReminderResponses, PutRoutineData, PutRoutineErrors, PutRoutineResponses, PutTaskData, PutTaskErrors, PutTaskResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, StreamEventsData, StreamEventsErrors, StreamEventsResponse, StreamEventsResponses, SyncChangesData, SyncChangesErrors, SyncChangesResponses } from './types.gen';
-import { zChangePasswordResponse, zConfirmPasswordResetResponse, zDeleteMeResponse, zDeletePushTokenResponse, zExportAccountResponse, zGetAuthOptionsResponse, zGetLivenessResponse, zGetMeResponse, zGetReadinessResponse, zListAlbumItemsResponse, zListAttackBlocksResponse, zListAttackRunsResponse, zListFocusSessionsResponse, zListGoalsResponse, zListInsightsResponse, zListReminderFiresResponse, zListRemindersResponse, zListRoutinesResponse, zListTasksResponse, zPatchMeResponse, zPutAttackBlockResponse, zPutAttackRunResponse, zPutFocusSessionResponse, zPutGoalResponse, zPutMeResponse, zPutPushTokenResponse, zPutReminderFireResponse, zPutReminderResponse, zPutRoutineResponse, zPutTaskResponse, zSignInResponse, zSignOutResponse, zSignUpResponse, zStreamEventsResponse, zSyncChangesResponse } from './zod.gen';
+import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
+import type { BreakDownGoalData, BreakDownGoalErrors, BreakDownGoalResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, ConfirmPasswordResetData, ConfirmPasswordResetErrors, ConfirmPasswordResetResponses, DeleteAlbumItemData, DeleteAlbumItemErrors, DeleteAlbumItemResponses, DeleteMeData, DeleteMeErrors, DeleteMeResponses, DeletePushTokenData, DeletePushTokenErrors, DeletePushTokenResponses, ExportAccountData, ExportAccountErrors, ExportAccountResponses, GenerateInsightData, GenerateInsightErrors, GenerateInsightResponses, GetAlbumItemMediaData, GetAlbumItemMediaErrors, GetAlbumItemMediaResponses, GetAlbumItemThumbnailData, GetAlbumItemThumbnailErrors, GetAlbumItemThumbnailResponses, GetAuthOptionsData, GetAuthOptionsErrors, GetAuthOptionsResponses, GetLivenessData, GetLivenessErrors, GetLivenessResponses, GetMeData, GetMeErrors, GetMeResponses, GetReadinessData, GetReadinessErrors, GetReadinessResponses, ListAlbumItemsData, ListAlbumItemsErrors, ListAlbumItemsResponses, ListAttackBlocksData, ListAttackBlocksErrors, ListAttackBlocksResponses, ListAttackRunsData, ListAttackRunsErrors, ListAttackRunsResponses, ListFocusSessionsData, ListFocusSessionsErrors, ListFocusSessionsResponses, ListGoalsData, ListGoalsErrors, ListGoalsResponses, ListInsightsData, ListInsightsErrors, ListInsightsResponses, ListReminderFiresData, ListReminderFiresErrors, ListReminderFiresResponses, ListRemindersData, ListRemindersErrors, ListRemindersResponses, ListRoutinesData, ListRoutinesErrors, ListRoutinesResponses, ListTasksData, ListTasksErrors, ListTasksResponses, PatchMeData, PatchMeErrors, PatchMeResponses, PutAttackBlockData, PutAttackBlockErrors, PutAttackBlockResponses, PutAttackRunData, PutAttackRunErrors, PutAttackRunResponses, PutFocusSessionData, PutFocusSessionErrors, PutFocusSessionResponses, PutGoalData, PutGoalErrors, PutGoalResponses, PutMeData, PutMeErrors, PutMeResponses, PutPushTokenData, PutPushTokenErrors, PutPushTokenResponses, PutReminderData, PutReminderErrors, PutReminderFireData, PutReminderFireErrors, PutReminderFireResponses, PutReminderResponses, PutRoutineData, PutRoutineErrors, PutRoutineResponses, PutTaskData, PutTaskErrors, PutTaskResponses, ReplanBlocksData, ReplanBlocksErrors, ReplanBlocksResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, SignInData, SignInErrors, SignInResponses, SignOutData, SignOutErrors, SignOutResponses, SignUpData, SignUpErrors, SignUpResponses, StreamEventsData, StreamEventsErrors, StreamEventsResponse, StreamEventsResponses, SyncChangesData, SyncChangesErrors, SyncChangesResponses, UploadAlbumItemData, UploadAlbumItemErrors, UploadAlbumItemResponses } from './types.gen';
+import { zBreakDownGoalResponse, zChangePasswordResponse, zConfirmPasswordResetResponse, zDeleteAlbumItemResponse, zDeleteMeResponse, zDeletePushTokenResponse, zExportAccountResponse, zGenerateInsightResponse, zGetAlbumItemMediaResponse, zGetAlbumItemThumbnailResponse, zGetAuthOptionsResponse, zGetLivenessResponse, zGetMeResponse, zGetReadinessResponse, zListAlbumItemsResponse, zListAttackBlocksResponse, zListAttackRunsResponse, zListFocusSessionsResponse, zListGoalsResponse, zListInsightsResponse, zListReminderFiresResponse, zListRemindersResponse, zListRoutinesResponse, zListTasksResponse, zPatchMeResponse, zPutAttackBlockResponse, zPutAttackRunResponse, zPutFocusSessionResponse, zPutGoalResponse, zPutMeResponse, zPutPushTokenResponse, zPutReminderFireResponse, zPutReminderResponse, zPutRoutineResponse, zPutTaskResponse, zReplanBlocksResponse, zSignInResponse, zSignOutResponse, zSignUpResponse, zStreamEventsResponse, zSyncChangesResponse, zUploadAlbumItemResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -314,6 +314,22 @@ export const listAlbumItems = <ThrowOnError extends boolean = true>(options: Opt
 });
 
 /**
+ * Store a photo or video of a completed task
+ */
+export const uploadAlbumItem = <ThrowOnError extends boolean = true>(options: Options<UploadAlbumItemData, ThrowOnError>) => options.client.post<UploadAlbumItemResponses, UploadAlbumItemErrors, ThrowOnError>({
+    ...formDataBodySerializer,
+    responseType: 'json',
+    responseValidator: async (data) => await zUploadAlbumItemResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/v1/album-items',
+    ...options,
+    headers: {
+        'Content-Type': null,
+        ...options.headers
+    }
+});
+
+/**
  * Create, replace or delete one row, by the rules of sync
  */
 export const putFocusSession = <ThrowOnError extends boolean = true>(options: Options<PutFocusSessionData, ThrowOnError>) => options.client.put<PutFocusSessionResponses, PutFocusSessionErrors, ThrowOnError>({
@@ -431,6 +447,83 @@ export const putReminderFire = <ThrowOnError extends boolean = true>(options: Op
         'Content-Type': 'application/json',
         ...options.headers
     }
+});
+
+/**
+ * Propose weekly tasks for a goal, without storing them
+ */
+export const breakDownGoal = <ThrowOnError extends boolean = true>(options: Options<BreakDownGoalData, ThrowOnError>) => options.client.post<BreakDownGoalResponses, BreakDownGoalErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zBreakDownGoalResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/v1/ai/goal-breakdown',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Generate and store an insight from the last 30 days of sessions
+ */
+export const generateInsight = <ThrowOnError extends boolean = true>(options: Options<GenerateInsightData, ThrowOnError>) => options.client.post<GenerateInsightResponses, GenerateInsightErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGenerateInsightResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/v1/ai/insights',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Split the remaining minutes of a time-attack run into blocks, without storing them
+ */
+export const replanBlocks = <ThrowOnError extends boolean = true>(options: Options<ReplanBlocksData, ThrowOnError>) => options.client.post<ReplanBlocksResponses, ReplanBlocksErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zReplanBlocksResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/v1/ai/replan',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Download the photo or video
+ */
+export const getAlbumItemMedia = <ThrowOnError extends boolean = true>(options: Options<GetAlbumItemMediaData, ThrowOnError>) => options.client.get<GetAlbumItemMediaResponses, GetAlbumItemMediaErrors, ThrowOnError>({
+    responseType: 'blob',
+    responseValidator: async (data) => await zGetAlbumItemMediaResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/v1/album-items/{id}/media',
+    ...options
+});
+
+/**
+ * Download the square thumbnail; a video that was uploaded without one has none
+ */
+export const getAlbumItemThumbnail = <ThrowOnError extends boolean = true>(options: Options<GetAlbumItemThumbnailData, ThrowOnError>) => options.client.get<GetAlbumItemThumbnailResponses, GetAlbumItemThumbnailErrors, ThrowOnError>({
+    responseType: 'blob',
+    responseValidator: async (data) => await zGetAlbumItemThumbnailResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/v1/album-items/{id}/thumbnail',
+    ...options
+});
+
+/**
+ * Delete the item and its files; the id can never be uploaded afterwards
+ */
+export const deleteAlbumItem = <ThrowOnError extends boolean = true>(options: Options<DeleteAlbumItemData, ThrowOnError>) => options.client.delete<DeleteAlbumItemResponses, DeleteAlbumItemErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteAlbumItemResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/v1/album-items/{id}',
+    ...options
 });
 
 /**

@@ -336,6 +336,67 @@ export type SyncRequest = {
     changes: SyncChanges;
 };
 
+export type GoalBreakdown = {
+    weeks: Array<{
+        tasks: Array<{
+            title: string;
+        }>;
+    }>;
+};
+
+export type GoalBreakdownRequest = {
+    title: string;
+    weeks: number;
+};
+
+export type InsightRequest = {
+    /**
+     * If false, today's stored insight is returned when there is one.
+     */
+    refresh?: boolean;
+};
+
+export type Replan = {
+    /**
+     * These replace the pending and active blocks.
+     */
+    blocks: Array<{
+        label: string;
+        minutes: number;
+    }>;
+};
+
+export type ReplanRequest = {
+    title: string;
+    totalMinutes: number;
+    /**
+     * Applies to the first split only. If absent, the model chooses.
+     */
+    blockCount?: number | null;
+    /**
+     * All blocks of the run, in order. Empty for the first split.
+     */
+    blocks: Array<{
+        label: string;
+        minutes: number;
+        state: 'pending' | 'active' | 'done' | 'missed';
+    }>;
+};
+
+export type AlbumItemUpload = {
+    id: string;
+    taskId: string;
+    takenAt: string;
+    /**
+     * JPEG, PNG or WebP up to 10 MB and 65 megapixels; MP4 or MOV up to 100 MB and 60 seconds.
+     */
+    file: Blob | File;
+    /**
+     * A still image, for a video.
+     */
+    thumbnail?: Blob | File;
+};
+
 export type PushToken = {
     token: string;
     platform: string;
@@ -1082,6 +1143,51 @@ export type ListAlbumItemsResponses = {
 
 export type ListAlbumItemsResponse = ListAlbumItemsResponses[keyof ListAlbumItemsResponses];
 
+export type UploadAlbumItemData = {
+    body: AlbumItemUpload;
+    path?: never;
+    query?: never;
+    url: '/v1/album-items';
+};
+
+export type UploadAlbumItemErrors = {
+    /**
+     * gone: the item with this id was deleted
+     */
+    410: Problem;
+    /**
+     * file_too_large, too_many_pixels, video_too_long or storage_quota_exceeded
+     */
+    413: Problem;
+    /**
+     * unsupported_media_type
+     */
+    415: Problem;
+    /**
+     * service_unavailable, also when the disk is full
+     */
+    503: Problem;
+    /**
+     * Any other error
+     */
+    default: Problem;
+};
+
+export type UploadAlbumItemError = UploadAlbumItemErrors[keyof UploadAlbumItemErrors];
+
+export type UploadAlbumItemResponses = {
+    /**
+     * The item that was already stored under this id
+     */
+    200: AlbumItem;
+    /**
+     * The new item
+     */
+    201: AlbumItem;
+};
+
+export type UploadAlbumItemResponse = UploadAlbumItemResponses[keyof UploadAlbumItemResponses];
+
 export type PutFocusSessionData = {
     body: FocusSession | Tombstone;
     path: {
@@ -1329,6 +1435,242 @@ export type PutReminderFireResponses = {
 };
 
 export type PutReminderFireResponse = PutReminderFireResponses[keyof PutReminderFireResponses];
+
+export type BreakDownGoalData = {
+    body: GoalBreakdownRequest;
+    path?: never;
+    query?: never;
+    url: '/v1/ai/goal-breakdown';
+};
+
+export type BreakDownGoalErrors = {
+    /**
+     * ai_quota_exceeded
+     */
+    429: Problem;
+    /**
+     * ai_invalid_reply
+     */
+    502: Problem;
+    /**
+     * ai_unavailable: no model is configured, or it does not accept the call
+     */
+    503: Problem;
+    /**
+     * ai_timeout
+     */
+    504: Problem;
+    /**
+     * Any other error
+     */
+    default: Problem;
+};
+
+export type BreakDownGoalError = BreakDownGoalErrors[keyof BreakDownGoalErrors];
+
+export type BreakDownGoalResponses = {
+    /**
+     * One entry per requested week
+     */
+    200: GoalBreakdown;
+};
+
+export type BreakDownGoalResponse = BreakDownGoalResponses[keyof BreakDownGoalResponses];
+
+export type GenerateInsightData = {
+    body?: InsightRequest;
+    path?: never;
+    query?: never;
+    url: '/v1/ai/insights';
+};
+
+export type GenerateInsightErrors = {
+    /**
+     * not_enough_sessions
+     */
+    422: Problem;
+    /**
+     * refresh_limit_reached or ai_quota_exceeded
+     */
+    429: Problem;
+    /**
+     * ai_invalid_reply
+     */
+    502: Problem;
+    /**
+     * ai_unavailable: no model is configured, or it does not accept the call
+     */
+    503: Problem;
+    /**
+     * ai_timeout
+     */
+    504: Problem;
+    /**
+     * Any other error
+     */
+    default: Problem;
+};
+
+export type GenerateInsightError = GenerateInsightErrors[keyof GenerateInsightErrors];
+
+export type GenerateInsightResponses = {
+    /**
+     * The latest insight
+     */
+    200: Insight;
+};
+
+export type GenerateInsightResponse = GenerateInsightResponses[keyof GenerateInsightResponses];
+
+export type ReplanBlocksData = {
+    body: ReplanRequest;
+    path?: never;
+    query?: never;
+    url: '/v1/ai/replan';
+};
+
+export type ReplanBlocksErrors = {
+    /**
+     * invalid_request, also when no further block fits
+     */
+    400: Problem;
+    /**
+     * ai_quota_exceeded
+     */
+    429: Problem;
+    /**
+     * ai_invalid_reply
+     */
+    502: Problem;
+    /**
+     * ai_unavailable: no model is configured, or it does not accept the call
+     */
+    503: Problem;
+    /**
+     * ai_timeout
+     */
+    504: Problem;
+    /**
+     * Any other error
+     */
+    default: Problem;
+};
+
+export type ReplanBlocksError = ReplanBlocksErrors[keyof ReplanBlocksErrors];
+
+export type ReplanBlocksResponses = {
+    /**
+     * Blocks that add up to the remaining minutes
+     */
+    200: Replan;
+};
+
+export type ReplanBlocksResponse = ReplanBlocksResponses[keyof ReplanBlocksResponses];
+
+export type GetAlbumItemMediaData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/v1/album-items/{id}/media';
+};
+
+export type GetAlbumItemMediaErrors = {
+    /**
+     * not_found
+     */
+    404: Problem;
+    /**
+     * range_not_satisfiable
+     */
+    416: Problem;
+    /**
+     * Any other error
+     */
+    default: Problem;
+};
+
+export type GetAlbumItemMediaError = GetAlbumItemMediaErrors[keyof GetAlbumItemMediaErrors];
+
+export type GetAlbumItemMediaResponses = {
+    /**
+     * The file
+     */
+    200: Blob | File;
+    /**
+     * The bytes that the Range header requested
+     */
+    206: Blob | File;
+};
+
+export type GetAlbumItemMediaResponse = GetAlbumItemMediaResponses[keyof GetAlbumItemMediaResponses];
+
+export type GetAlbumItemThumbnailData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/v1/album-items/{id}/thumbnail';
+};
+
+export type GetAlbumItemThumbnailErrors = {
+    /**
+     * not_found
+     */
+    404: Problem;
+    /**
+     * range_not_satisfiable
+     */
+    416: Problem;
+    /**
+     * Any other error
+     */
+    default: Problem;
+};
+
+export type GetAlbumItemThumbnailError = GetAlbumItemThumbnailErrors[keyof GetAlbumItemThumbnailErrors];
+
+export type GetAlbumItemThumbnailResponses = {
+    /**
+     * The file
+     */
+    200: Blob | File;
+    /**
+     * The bytes that the Range header requested
+     */
+    206: Blob | File;
+};
+
+export type GetAlbumItemThumbnailResponse = GetAlbumItemThumbnailResponses[keyof GetAlbumItemThumbnailResponses];
+
+export type DeleteAlbumItemData = {
+    body?: never;
+    path: {
+        id: string;
+    };
+    query?: never;
+    url: '/v1/album-items/{id}';
+};
+
+export type DeleteAlbumItemErrors = {
+    /**
+     * Any other error
+     */
+    default: Problem;
+};
+
+export type DeleteAlbumItemError = DeleteAlbumItemErrors[keyof DeleteAlbumItemErrors];
+
+export type DeleteAlbumItemResponses = {
+    /**
+     * Deleted, or no item had this id
+     */
+    204: void;
+};
+
+export type DeleteAlbumItemResponse = DeleteAlbumItemResponses[keyof DeleteAlbumItemResponses];
 
 export type DeletePushTokenData = {
     body?: never;

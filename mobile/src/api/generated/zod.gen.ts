@@ -331,6 +331,54 @@ export const zSyncRequest = z.object({
     changes: zSyncChanges
 });
 
+export const zGoalBreakdown = z.object({
+    weeks: z.array(z.object({
+        tasks: z.array(z.object({
+            title: z.string().min(1).max(120)
+        })).min(1).max(7)
+    })).min(1).max(12)
+});
+
+export const zGoalBreakdownRequest = z.object({
+    title: z.string().min(3).max(120),
+    weeks: z.int().gte(1).lte(12)
+});
+
+export const zInsightRequest = z.object({
+    refresh: z.boolean().optional().default(true)
+});
+
+export const zReplan = z.object({
+    blocks: z.array(z.object({
+        label: z.string().min(1).max(120),
+        minutes: z.int().gte(5).lte(480)
+    })).min(1).max(12)
+});
+
+export const zReplanRequest = z.object({
+    title: z.string().min(1).max(120),
+    totalMinutes: z.int().gte(15).lte(480),
+    blockCount: z.int().gte(2).lte(12).nullish(),
+    blocks: z.array(z.object({
+        label: z.string().min(1).max(120),
+        minutes: z.int().gte(1).lte(480),
+        state: z.enum([
+            'pending',
+            'active',
+            'done',
+            'missed'
+        ])
+    })).max(12)
+});
+
+export const zAlbumItemUpload = z.object({
+    id: z.uuid(),
+    taskId: z.uuid(),
+    takenAt: z.iso.datetime(),
+    file: z.string(),
+    thumbnail: z.string().optional()
+});
+
 export const zPushToken = z.object({
     token: z.string().min(1).max(512),
     platform: z.string().min(1).max(32)
@@ -491,6 +539,11 @@ export const zListAlbumItemsResponse = z.object({
 });
 
 /**
+ * The item that was already stored under this id
+ */
+export const zUploadAlbumItemResponse = zAlbumItem;
+
+/**
  * The stored row, which is the earlier one if it won
  */
 export const zPutFocusSessionResponse = z.union([
@@ -553,6 +606,36 @@ export const zPutReminderFireResponse = z.union([
     zReminderFire,
     zTombstone
 ]);
+
+/**
+ * One entry per requested week
+ */
+export const zBreakDownGoalResponse = zGoalBreakdown;
+
+/**
+ * The latest insight
+ */
+export const zGenerateInsightResponse = zInsight;
+
+/**
+ * Blocks that add up to the remaining minutes
+ */
+export const zReplanBlocksResponse = zReplan;
+
+/**
+ * The file
+ */
+export const zGetAlbumItemMediaResponse = z.string();
+
+/**
+ * The file
+ */
+export const zGetAlbumItemThumbnailResponse = z.string();
+
+/**
+ * Deleted, or no item had this id
+ */
+export const zDeleteAlbumItemResponse = z.void();
 
 /**
  * Removed, or none was registered

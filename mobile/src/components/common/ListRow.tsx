@@ -9,6 +9,8 @@ import { SpringPressable } from "./SpringPressable";
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  /** Truncates the title. By default it wraps. */
+  titleLineCount?: number;
   /** A caption above the title. */
   overline?: string;
   subtitle?: string;
@@ -29,6 +31,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  titleLineCount,
   overline,
   subtitle,
   subtitleColor = "textSecondary",
@@ -51,7 +54,7 @@ export function ListRow({
               {overline}
             </AppText>
           )}
-          <AppText variant="rowTitle" color={titleColor}>
+          <AppText variant="rowTitle" color={titleColor} numberOfLines={titleLineCount}>
             {title}
           </AppText>
           {!!subtitle && (

@@ -5,31 +5,38 @@ import { NotificationPermissionNotice } from "../../components/common/Notificati
 import { Screen } from "../../components/common/Screen";
 import { CycleProgress } from "../../components/focus/CycleProgress";
 import { FocusHeader } from "../../components/focus/FocusHeader";
+import { FocusTask } from "../../components/focus/FocusTask";
+import { ParkThoughtButton } from "../../components/focus/ParkThoughtButton";
 import { StartControls } from "../../components/focus/StartControls";
 import { TimerControls } from "../../components/focus/TimerControls";
 import { TimerDial } from "../../components/focus/TimerDial";
 import { TimerNotice } from "../../components/focus/TimerNotice";
 import { TodayTile } from "../../components/focus/TodayTile";
 import { useKeepAwake } from "../../hooks/useKeepAwake";
+import { useNextTask } from "../../hooks/useNextTask";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { useUser } from "../../hooks/useUser";
 import type { FocusStackParamList, TabScreenProps } from "../../navigation/routes";
+import { ensureTaskStored } from "../../store/tasks";
 import { startSession } from "../../store/timer";
 
 export function FocusScreen({
   navigation,
+  route,
 }: TabScreenProps<FocusStackParamList, "Focus">): ReactNode {
   const dispatch = useAppDispatch();
   const user = useUser();
   const timer = useAppSelector(state => state.timer.current);
   const [pickedMinutes, setPickedMinutes] = useState<number | null>(null);
+  const nextTask = useNextTask(route.params?.taskId);
   useKeepAwake(timer.phase !== "idle" && !timer.countdown.isPaused);
 
   if (!user) return null;
-  const nextSessionMinutes = pickedMinutes ?? user.focusMinutes;
+  const nextSessionMinutes = pickedMinutes ?? nextTask.minutes ?? user.focusMinutes;
 
   function startTimer(focusMinutes: number): void {
-    dispatch(startSession({ focusMinutes }));
+    if (nextTask.task && !dispatch(ensureTaskStored(nextTask.task))) return;
+    dispatch(startSession({ focusMinutes, taskId: nextTask.task?.id }));
     setPickedMinutes(null);
   }
 
@@ -44,6 +51,11 @@ export function FocusScreen({
       <TimerDial timer={timer} nextSessionMinutes={nextSessionMinutes} />
       <CycleProgress timer={timer} />
       <TimerNotice timer={timer} />
+      <FocusTask
+        timer={timer}
+        nextTask={nextTask.task}
+        onPick={taskId => navigation.setParams({ taskId })}
+      />
       {timer.phase === "idle" ? (
         <>
           <StartControls
@@ -59,8 +71,9 @@ export function FocusScreen({
       ) : (
         <TimerControls timer={timer} />
       )}
+      <ParkThoughtButton isShown={timer.phase === "focus"} />
       <NotificationPermissionNotice
-        isNeeded={timer.phase !== "idle"}
+        isNeeded={timer.phase === "focus"}
         reason="Pip can tell you when time is up, even with your phone locked."
         consequence="The timer keeps running, but you won't hear it end outside the app."
       />

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { PlanTask } from "../../domain/tasks";
+import { useTaskActions } from "../../hooks/useTaskActions";
+import { spacing } from "../../theme";
+import { TaskCheckbox } from "../plan/TaskCheckbox";
+
+interface SessionTaskRowProps {
+  task: PlanTask;
+  trailing?: ReactNode;
+}
+
+/** Offers to tick the task of the session that has just ended. */
+export function SessionTaskRow({ task, trailing }: SessionTaskRowProps): ReactNode {
+  const { toggleTask } = useTaskActions();
+
+  return (
+    <View style={styles.row}>
+      <TaskCheckbox
+        task={task}
+        caption="Finished? Tick it off."
+        titleLineCount={2}
+        onPress={() => toggleTask(task)}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.xs,
+  },
+});

@@ -1,0 +1,85 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { PlanTask } from "../../domain/tasks";
+import { spacing, type ColorName } from "../../theme";
+import { AppText } from "../common/AppText";
+import { CheckCircle } from "../common/CheckCircle";
+import { SpringPressable } from "../common/SpringPressable";
+
+interface TaskCheckboxProps {
+  task: PlanTask;
+  /** Shown until the task is done. */
+  caption: string;
+  captionColor?: ColorName;
+  titleLineCount?: number;
+  /** A control under the title. */
+  action?: ReactNode;
+  onPress(): void;
+  onLongPress?(): void;
+}
+
+/** The check circle and its gap. */
+const TEXT_INSET = 28 + spacing.md;
+
+export function TaskCheckbox({
+  task,
+  caption,
+  captionColor = "textSecondary",
+  titleLineCount,
+  action,
+  onPress,
+  onLongPress,
+}: TaskCheckboxProps): ReactNode {
+  const shownCaption = task.done ? "" : caption;
+
+  return (
+    <View style={styles.container}>
+      <SpringPressable
+        role="checkbox"
+        aria-label={task.title}
+        aria-checked={task.done}
+        accessibilityHint={shownCaption}
+        pressedScale={0.985}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={styles.checkbox}>
+        <CheckCircle isChecked={task.done} />
+        <View style={styles.texts}>
+          <AppText
+            variant="rowTitle"
+            color={task.done || task.skipped ? "textSecondary" : "text"}
+            numberOfLines={titleLineCount}
+            style={task.done && styles.doneTitle}>
+            {task.title}
+          </AppText>
+          {!!shownCaption && (
+            <AppText variant="caption" color={captionColor} numberOfLines={2}>
+              {shownCaption}
+            </AppText>
+          )}
+        </View>
+      </SpringPressable>
+      {!!action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  checkbox: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 61,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  doneTitle: { textDecorationLine: "line-through" },
+  action: {
+    alignItems: "flex-start",
+    marginLeft: TEXT_INSET,
+    marginTop: -spacing.md,
+    marginBottom: spacing.xs,
+  },
+});

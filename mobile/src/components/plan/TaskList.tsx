@@ -1,0 +1,107 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+
+import { useTheme } from "../../contexts/ThemeContext";
+import type { TaskItem } from "../../domain/tasks";
+import { radius, spacing } from "../../theme";
+import { FAB_CLEARANCE } from "../common/Fab";
+import type { TaskRowVariant } from "./taskCaption";
+import { TaskRow } from "./TaskRow";
+import { useTaskMenu } from "./useTaskMenu";
+
+/** A card of task rows, with anything above and under it. */
+export interface TaskSection {
+  key: string;
+  header?: ReactNode;
+  items: TaskItem[];
+  variant?: TaskRowVariant;
+  footer?: ReactNode;
+}
+
+interface TaskListProps {
+  sections: TaskSection[];
+  onEndReached?(): void;
+}
+
+type Entry = { key: string } & (
+  | { type: "node"; node: ReactNode }
+  | { type: "task"; item: TaskItem; variant: TaskRowVariant; isFirst: boolean; isLast: boolean }
+);
+
+function listEntries({ key, header, items, variant = "day", footer }: TaskSection): Entry[] {
+  const entries: Entry[] = items.map((item, index) => ({
+    type: "task",
+    key: item.task.id,
+    item,
+    variant,
+    isFirst: index === 0,
+    isLast: index === items.length - 1,
+  }));
+  if (header) entries.unshift({ type: "node", key: `${key}-header`, node: header });
+  if (footer) entries.push({ type: "node", key: `${key}-footer`, node: footer });
+  return entries;
+}
+
+/** Scrolls itself, so its `Screen` must not. */
+export function TaskList({ sections, onEndReached }: TaskListProps): ReactNode {
+  const { colors } = useTheme();
+  const { taskMenu, openTaskMenu } = useTaskMenu();
+
+  function renderEntry(entry: Entry): ReactElement {
+    if (entry.type === "node")
+      return (
+        <View key={entry.key} style={styles.node}>
+          {entry.node}
+        </View>
+      );
+    return (
+      <View
+        style={[
+          styles.task,
+          { backgroundColor: colors.surface },
+          entry.isFirst && styles.firstTask,
+          entry.isLast && styles.lastTask,
+        ]}>
+        {!entry.isFirst && <Divider bold style={styles.divider} />}
+        {/* The key keeps a recycled cell from animating to the next task's state. */}
+        <TaskRow
+          key={entry.key}
+          item={entry.item}
+          variant={entry.variant}
+          onOpenMenu={openTaskMenu}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={sections.flatMap(listEntries)}
+        keyExtractor={entry => entry.key}
+        getItemType={entry => entry.type}
+        renderItem={({ item }) => renderEntry(item)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+        onEndReached={onEndReached}
+        contentContainerStyle={styles.content}
+      />
+      {taskMenu}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: FAB_CLEARANCE },
+  node: { gap: spacing.md, paddingBottom: spacing.md },
+  task: { overflow: "hidden" },
+  firstTask: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastTask: {
+    marginBottom: spacing.md,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  divider: { marginHorizontal: spacing.lg },
+});

@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from "react";
+import { Keyboard } from "react-native";
+
+import type { LocalTime } from "../../domain/dates";
+import { formatTime } from "../../domain/format";
+import { useCalendar } from "../../hooks/useCalendar";
+import { TimePickerSheet } from "../common/TimePickerSheet";
+import { ValueRow } from "./ValueRow";
+
+interface TimeRowProps {
+  label: string;
+  time: LocalTime | null;
+  onChange(time: LocalTime | null): void;
+}
+
+/** An optional time of day, for a `RowGroup`. */
+export function TimeRow({ label, time, onChange }: TimeRowProps): ReactNode {
+  const { uses24HourClock } = useCalendar();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerVisible(true);
+  }
+
+  return (
+    <>
+      <ValueRow
+        label={label}
+        value={time && formatTime(time, uses24HourClock)}
+        placeholder="Any time"
+        onPress={openPicker}
+      />
+      <TimePickerSheet
+        isVisible={isPickerVisible}
+        time={time}
+        onSelect={onChange}
+        onClear={() => onChange(null)}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}

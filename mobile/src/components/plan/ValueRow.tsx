@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { sizes, spacing } from "../../theme";
+import { AppText } from "../common/AppText";
+import { SpringPressable } from "../common/SpringPressable";
+
+interface ValueRowProps {
+  label: string;
+  value: string | null;
+  /** Shown while `value` is null. */
+  placeholder?: string;
+  onPress(): void;
+}
+
+/** A form row that opens a picker. */
+export function ValueRow({ label, value, placeholder, onPress }: ValueRowProps): ReactNode {
+  return (
+    <SpringPressable
+      aria-label={`${label}, ${value ?? placeholder}`}
+      pressedScale={0.985}
+      onPress={onPress}
+      style={styles.row}>
+      <AppText variant="rowTitle">{label}</AppText>
+      <AppText variant={value ? "button" : "body"} color={value ? "primary" : "textSecondary"}>
+        {value ?? placeholder}
+      </AppText>
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,36 @@
+import type { Change } from "../database/changes";
+import { readGoalTasks } from "../database/goals";
+import { buildGoal, type GoalDraft, type GoalRequest, type PlanGoal } from "../domain/goals";
+import type { PlanTask } from "../domain/tasks";
+import { commitChanges } from "./commit";
+import type { AppThunk } from "./types";
+
+/** Writes the goal and `tasks` in one transaction. */
+export function putGoal(goal: PlanGoal, tasks: PlanTask[] = []): AppThunk<boolean> {
+  return commitChanges([
+    { collection: "goals", row: goal },
+    ...tasks.map((row): Change => ({ collection: "tasks", row })),
+  ]);
+}
+
+export function createGoal(id: string, draft: GoalRequest & GoalDraft): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const { goal, tasks } = buildGoal(id, draft, getState().device.calendar.today, Date.now());
+    return dispatch(putGoal(goal, tasks));
+  };
+}
+
+/**
+ * Deletes the goal and its unfinished tasks; the done ones stay as history. Returns the deleted
+ * tasks, for undo, or null when nothing was stored.
+ */
+export function deleteGoal(id: string): AppThunk<PlanTask[] | null> {
+  return (dispatch, _getState, { services: { database } }) => {
+    const openTasks = readGoalTasks(database, id).filter(task => !task.done);
+    const changes: Change[] = [
+      { collection: "goals", deletedId: id },
+      ...openTasks.map((task): Change => ({ collection: "tasks", deletedId: task.id })),
+    ];
+    return dispatch(commitChanges(changes)) ? openTasks : null;
+  };
+}
