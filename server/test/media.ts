@@ -107,3 +107,8 @@ export async function listFiles(directory: string): Promise<string[]> {
     .map(entry => path.relative(directory, path.join(entry.parentPath, entry.name)))
     .sort();
 }
+
+export async function listUserFiles(mediaDirectory: string, client: TestClient): Promise<string[]> {
+  const filePaths = await listFiles(mediaDirectory);
+  return filePaths.filter(filePath => filePath.startsWith(client.userId));
+}

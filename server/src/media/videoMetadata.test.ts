@@ -1,0 +1,82 @@
+import assert from "node:assert/strict";
+import fs from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { after, test } from "node:test";
+import fc from "fast-check";
+import { ProblemError } from "../http/problem.js";
+import { readVideoFixture } from "../../test/media.js";
+import { withStagingDirectory } from "./mediaFiles.js";
+import { prepareMedia } from "./prepareMedia.js";
+import { eraseVideoMetadata } from "./videoMetadata.js";
+
+const directory = await fs.mkdtemp(path.join(tmpdir(), "video-metadata-"));
+after(() => fs.rm(directory, { recursive: true }));
+
+function buildBox(type, ...contents) {
+  const box = Buffer.concat([`\0\0\0\0${type}`, ...contents].map(part => Buffer.from(part)));
+  box.writeUInt32BE(box.length);
+  return box;
+}
+
+function buildExtendedBox(type, content) {
+  const box = buildBox(type, Buffer.alloc(8), content);
+  box.writeUInt32BE(1);
+  box.writeBigUInt64BE(BigInt(box.length), 8);
+  return box;
+}
+
+/** Returns the resulting bytes, or undefined if the structure is invalid. */
+async function erase(...boxes) {
+  const filePath = path.join(directory, "video.mp4");
+  await fs.writeFile(filePath, Buffer.concat(boxes));
+  return (await eraseVideoMetadata(filePath)) ? fs.readFile(filePath) : undefined;
+}
+
+test("erases a track's metadata and keeps its header, which holds the rotation", async () => {
+  const trackHeader = buildBox("tkhd", "matrix");
+  assert.deepEqual(
+    await erase(buildBox("moov", buildBox("trak", trackHeader, buildBox("meta", "gps")))),
+    buildBox("moov", buildBox("trak", trackHeader, buildBox("free", "\0\0\0"))),
+  );
+});
+
+test("reads and keeps 64-bit box sizes", async () => {
+  const samples = buildExtendedBox("mdat", "udta");
+  assert.deepEqual(
+    await erase(samples, buildExtendedBox("uuid", "xmp")),
+    Buffer.concat([samples, buildExtendedBox("free", "\0\0\0")]),
+  );
+});
+
+test("a size of 0 extends a box to the end of the file", async () => {
+  const samples = buildBox("mdat", buildBox("udta", "sample data")).fill(0, 0, 4);
+  assert.deepEqual(await erase(samples), samples);
+});
+
+test("a box smaller than its header is invalid", async () => {
+  assert.equal(await erase(Buffer.from("\0\0\0\x04moov")), undefined);
+});
+
+test("more than 10,000 boxes are invalid", async () => {
+  assert.equal(await erase(...Array(10_001).fill(buildBox("free"))), undefined);
+});
+
+test("a corrupted video is stored or refused, and raises no other error", async () => {
+  const video = await readVideoFixture("with-location.mp4");
+  const edits = fc.array(fc.tuple(fc.nat(video.length - 1), fc.nat(255)), { minLength: 1 });
+  await fc.assert(
+    fc.asyncProperty(edits, byteEdits =>
+      withStagingDirectory(directory, async stagingDirectory => {
+        const corruptedVideo = Buffer.from(video);
+        for (const [offset, value] of byteEdits) corruptedVideo[offset] = value;
+        const filePath = path.join(stagingDirectory, "upload");
+        await fs.writeFile(filePath, corruptedVideo);
+
+        const result = await prepareMedia(stagingDirectory, { filePath }).catch(error => error);
+        assert.ok(result instanceof ProblemError || result.durationSeconds < 61, result.stack);
+      }),
+    ),
+    { seed: 1, numRuns: 150 },
+  );
+});
