@@ -12,7 +12,10 @@ export interface FakeDevice extends Device {
   removeHandlers(): void;
 }
 
-export function createFakeDevice(store: SystemStore): FakeDevice {
+export function createFakeDevice(
+  store: SystemStore,
+  setTimeZone: FakeDevice["setTimeZone"],
+): FakeDevice {
   const emitter = createEmitter<boolean>();
   let wakeLockCount = 0;
   let isSplashScreenVisible = true;
@@ -40,7 +43,7 @@ export function createFakeDevice(store: SystemStore): FakeDevice {
     hideSplashScreen() {
       isSplashScreenVisible = false;
     },
-    setTimeZone: timeZone => store.setState({ timeZone }),
+    setTimeZone,
     setForeground(isInForeground) {
       store.setState({ isInForeground });
       void emitter.emit(isInForeground);

@@ -59,7 +59,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeD
     permissionStatuses: { ...DEFAULT_SYSTEM_STATE.permissionStatuses, ...permissionStatuses },
   });
   const connectivity = createFakeConnectivity(store);
-  const device = createFakeDevice(store);
+  const device: FakeDevice = createFakeDevice(store, zone => notifications.changeTimeZone(zone));
   const permissions = createFakePermissions(store);
   const notifications = createFakeNotifications(store, device, permissions);
   const geofence = createFakeGeofence({ store, device, notifications, permissions });

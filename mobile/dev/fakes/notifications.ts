@@ -25,6 +25,8 @@ export interface FakeNotifications extends Notifications {
   emitEvent(event: NotificationEvent): Promise<void>;
   /** Delivers what is due by `Date.now()`. Reads do so too, which covers a jump of the clock. */
   deliverDueNotifications(): void;
+  /** Recurring triggers follow the new wall clock from now on, never retroactively. */
+  changeTimeZone(timeZone: string): void;
   removeHandlers(): void;
   clearTimer(): void;
 }
@@ -167,6 +169,14 @@ export function createFakeNotifications(
     pressAction: pressDisplayed,
     emitEvent,
     deliverDueNotifications,
+    changeTimeZone(timeZone) {
+      const entries = getCurrentState().pendingNotifications.map(entry => ({
+        ...entry,
+        recurrence: entry.recurrence && { ...entry.recurrence, lastCheckedAt: Date.now() },
+      }));
+      store.setState({ timeZone, pendingNotifications: entries });
+      setPending(entries);
+    },
     removeHandlers: emitter.removeHandlers,
     clearTimer: () => clearTimeout(timer),
   };
