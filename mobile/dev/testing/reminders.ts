@@ -8,7 +8,13 @@ export const PLACE_FIELDS = { trigger: "place", pin: { lat: 52.52, lng: 13.405 }
 
 /** Daily at 09:00 without repeats, unless `fields` say otherwise. */
 export function buildDraft(fields: Partial<ReminderDraft> = {}): ReminderDraft {
-  return { ...createDraft("2027-01-11", null), title: "Take medication", maxRepeats: 0, ...fields };
+  return {
+    ...createDraft(null, Date.now(), "UTC"),
+    title: "Take medication",
+    time: "09:00",
+    maxRepeats: 0,
+    ...fields,
+  };
 }
 
 /** Saves a new reminder, schedules its notifications and returns its id. */

@@ -3,4 +3,7 @@ export type RemindersStackParamList = {
 };
 
 /** The full-screen flows, which cover the tab bar. */
-export type RemindersFlowParamList = Record<never, never>;
+export type RemindersFlowParamList = {
+  /** Without `reminderId` it creates a reminder. */
+  ReminderEditor: { reminderId?: string } | undefined;
+};

@@ -97,7 +97,8 @@ function isPlanStale(action: UnknownAction, state: RootState, previousState: Roo
     state.auth.status !== previousState.auth.status ||
     state.device.isInForeground !== previousState.device.isInForeground ||
     state.device.calendar !== previousState.device.calendar ||
-    state.timer.current !== previousState.timer.current
+    state.timer.current !== previousState.timer.current ||
+    state.run.current !== previousState.run.current
   );
 }
 

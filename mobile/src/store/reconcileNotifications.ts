@@ -1,5 +1,6 @@
 import { defineLocalValue } from "../database/localValue";
 import { readNotifiableTasks } from "../database/notifiableTasks";
+import { planRunNotifications } from "../domain/blocks";
 import { diffDisplayed } from "../domain/notifications/diffDisplayed";
 import { diffScheduled } from "../domain/notifications/diffScheduled";
 import { resolveFire } from "../domain/notifications/notificationIds";
@@ -44,7 +45,10 @@ async function readSystemState(services: Services): Promise<SystemState> {
 }
 
 function planClockNotifications(state: RootState): PlannedNotification[] {
-  return planTimerNotifications(state.timer.current);
+  return [
+    ...planTimerNotifications(state.timer.current),
+    ...planRunNotifications(state.run.current),
+  ];
 }
 
 /** Shows a new notification at once when its time passes while it is being scheduled. */

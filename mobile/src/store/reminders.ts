@@ -4,8 +4,6 @@ import type { Reminder } from "../domain/reminders/types";
 import { commitChanges } from "./commit";
 import type { AppThunk } from "./types";
 
-// Each thunk returns whether its change was stored.
-
 export function putReminder(row: Reminder): AppThunk<boolean> {
   return commitChanges([{ collection: "reminders", row }]);
 }
@@ -17,11 +15,16 @@ interface SaveOptions {
   isDisabled?: boolean;
 }
 
-export function saveReminder(draft: ReminderDraft, options: SaveOptions = {}): AppThunk<boolean> {
+/** Returns the stored reminder, or null when it could not be stored. */
+export function saveReminder(
+  draft: ReminderDraft,
+  options: SaveOptions,
+): AppThunk<Reminder | null> {
   return (dispatch, _getState, { services: { database, device } }) => {
     const id = options.reminderId ?? device.generateId();
     const reminder = applyDraft(id, draft, getRow(database, "reminders", id), Date.now());
-    return dispatch(putReminder(options.isDisabled ? { ...reminder, enabled: false } : reminder));
+    const row = options.isDisabled ? { ...reminder, enabled: false } : reminder;
+    return dispatch(putReminder(row)) ? row : null;
   };
 }
 

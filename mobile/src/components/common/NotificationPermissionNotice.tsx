@@ -6,6 +6,8 @@ import { Notice } from "./Notice";
 interface NotificationPermissionNoticeProps {
   /** Keep the notice mounted while this is false, so that it remembers a dismissal. */
   isNeeded: boolean;
+  /** False where the feature is useless without notifications. */
+  isDismissible?: boolean;
   /** One sentence on why, shown before the system prompt. */
   reason: string;
   /** What does not work after a refusal. */
@@ -15,6 +17,7 @@ interface NotificationPermissionNoticeProps {
 /** Asks for notifications, then for Android's exact alarms, without blocking the screen. */
 export function NotificationPermissionNotice({
   isNeeded,
+  isDismissible = true,
   reason,
   consequence,
 }: NotificationPermissionNoticeProps): ReactNode {
@@ -25,7 +28,7 @@ export function NotificationPermissionNotice({
   const [wasRefused, setWasRefused] = useState(false);
 
   if (!isNeeded || isDismissed || !notifications.status || !exactAlarms.status) return null;
-  const dismissNotice = (): void => setIsDismissed(true);
+  const dismissNotice = isDismissible ? () => setIsDismissed(true) : undefined;
 
   async function requestNotifications(): Promise<void> {
     setWasRefused((await notifications.request()) !== "granted");

@@ -1,6 +1,13 @@
 import { z } from "zod";
 
-import { getTimestamp, type LocalDate, toInstant, WEEKDAYS_FROM_MONDAY } from "../dates";
+import {
+  getLocalDate,
+  getLocalTime,
+  getTimestamp,
+  HOUR_MS,
+  toInstant,
+  WEEKDAYS_FROM_MONDAY,
+} from "../dates";
 import { createTitleSchema } from "../tasks";
 import type { Reminder } from "./types";
 
@@ -38,15 +45,21 @@ type Schedule = Required<
   Pick<Reminder, "trigger" | "time" | "weekdays" | "date" | "lat" | "lng" | "radiusM" | "direction">
 >;
 
-export function createDraft(today: LocalDate, reminder: Reminder | null): ReminderDraft {
+/** The fields that `reminder` lacks default to every day at the next full hour. */
+export function createDraft(
+  reminder: Reminder | null,
+  now: number,
+  timeZone: string,
+): ReminderDraft {
+  const nextHour = now + HOUR_MS;
   const { lat, lng } = reminder ?? {};
   return {
     title: reminder?.title ?? "",
     trigger: reminder?.trigger ?? "time",
-    time: reminder?.time ?? "09:00",
+    time: reminder?.time ?? `${getLocalTime(nextHour, timeZone).slice(0, 2)}:00`,
     recurrence: reminder?.date ? "date" : "weekdays",
     weekdays: [...(reminder?.weekdays ?? WEEKDAYS_FROM_MONDAY)].sort(),
-    date: reminder?.date ?? today,
+    date: reminder?.date ?? getLocalDate(nextHour, timeZone),
     pin: typeof lat === "number" && typeof lng === "number" ? { lat, lng } : null,
     radiusM: reminder?.radiusM ?? 200,
     direction: reminder?.direction ?? "leave",
@@ -71,10 +84,14 @@ function getSchedule(draft: ReminderDraft): Schedule {
   };
 }
 
+function getScheduleKey(schedule: Partial<Schedule>): string {
+  const { time, weekdays, date, lat, lng, radiusM, direction } = schedule;
+  return [time, [...(weekdays ?? [])].sort(), date, lat, lng, radiusM, direction].join("/");
+}
+
 export function isRescheduled(draft: ReminderDraft, previous: Reminder | null): boolean {
   if (!previous) return true;
-  const previousSchedule = getSchedule(createDraft(draft.date, previous));
-  return JSON.stringify(getSchedule(draft)) !== JSON.stringify(previousSchedule);
+  return getScheduleKey(getSchedule(draft)) !== getScheduleKey(previous);
 }
 
 /** True for a single date whose time is not in the future. */

@@ -5,12 +5,13 @@ import {
   getLocalDate,
   getTimestamp,
   getWeekday,
+  HOUR_MS,
   listDates,
   type LocalDate,
   type LocalTime,
   toInstant,
 } from "../dates";
-import type { Fire, Reminder, TimeReminder } from "./types";
+import { type Fire, isTimeReminder, type Reminder, type TimeReminder } from "./types";
 
 /** One day of a time reminder. */
 export interface Occurrence {
@@ -71,6 +72,16 @@ export function listUpcomingOccurrences(
 ): Occurrence[] {
   const until = reminder.date ? Infinity : now + durationMs;
   return listOccurrences(reminder, { after: now, until }, timeZone);
+}
+
+export function findNextOccurrence(
+  reminder: Reminder,
+  now: number,
+  timeZone: string,
+): Occurrence | null {
+  if (!isTimeReminder(reminder)) return null;
+  // A week, and a day for a clock change.
+  return listUpcomingOccurrences(reminder, now, 8 * 24 * HOUR_MS, timeZone)[0] ?? null;
 }
 
 export function createFire(id: string, reminderId: string, firedAt: number): Fire {

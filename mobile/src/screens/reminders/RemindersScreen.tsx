@@ -1,26 +1,109 @@
 import type { ReactNode } from "react";
 
 import { EmptyState } from "../../components/common/EmptyState";
+import { Fab } from "../../components/common/Fab";
+import { Notice } from "../../components/common/Notice";
+import { NotificationPermissionNotice } from "../../components/common/NotificationPermissionNotice";
+import { RowGroup } from "../../components/common/RowGroup";
 import { Screen } from "../../components/common/Screen";
+import { SectionHeader } from "../../components/common/SectionHeader";
 import { SyncIndicator } from "../../components/common/SyncIndicator";
 import { TabHeader } from "../../components/common/TabHeader";
+import { PendingFireCard } from "../../components/reminders/PendingFireCard";
+import { ReminderRow } from "../../components/reminders/ReminderRow";
+import { useLocationAccess } from "../../components/reminders/useLocationAccess";
+import { useShowSnackbar } from "../../contexts/SnackbarContext";
+import type { Reminder } from "../../domain/reminders/types";
+import { usePermission } from "../../hooks/usePermission";
+import { type ReminderItem, usePendingFires, useReminderItems } from "../../hooks/useReminders";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import type { RemindersStackParamList, TabScreenProps } from "../../navigation/routes";
+import { requestReconcile } from "../../store/notifications";
+import { setReminderEnabled } from "../../store/reminders";
 
 export function RemindersScreen({
   navigation,
 }: TabScreenProps<RemindersStackParamList, "Reminders">): ReactNode {
+  const dispatch = useAppDispatch();
+  const showSnackbar = useShowSnackbar();
+  const items = useReminderItems();
+  const pendingFires = usePendingFires();
+  const isGeofenceRefused = useAppSelector(state => state.notifications.isGeofenceRefused);
+  const location = usePermission("locationAlways");
+  const { requestAccess, accessSheet } = useLocationAccess();
+
+  function openEditor(reminderId?: string): void {
+    navigation.navigate("ReminderEditor", { reminderId });
+  }
+
+  async function toggleReminder(item: ReminderItem, isOn: boolean): Promise<void> {
+    const { reminder, nextOccurrence } = item;
+    if (isOn && reminder.trigger === "time" && !nextOccurrence) {
+      showSnackbar({ text: "Its time has passed. Pick a new one." });
+      openEditor(reminder.id);
+    } else if (isOn && reminder.trigger === "place" && !(await requestAccess())) {
+      const action = { label: "Open settings", onPress: location.openSettings };
+      showSnackbar({ text: "Set location to “Always” to switch this on.", action });
+    } else {
+      dispatch(setReminderEnabled(reminder.id, isOn));
+    }
+  }
+
+  function renderSection(title: string, trigger: Reminder["trigger"]): ReactNode {
+    const sectionItems = items.filter(item => item.reminder.trigger === trigger);
+    if (sectionItems.length === 0) return null;
+    return (
+      <>
+        <SectionHeader title={title} variant="rowTitle" />
+        <RowGroup>
+          {sectionItems.map(item => (
+            <ReminderRow
+              key={item.reminder.id}
+              item={item}
+              onPress={() => openEditor(item.reminder.id)}
+              onToggle={isOn => void toggleReminder(item, isOn)}
+            />
+          ))}
+        </RowGroup>
+      </>
+    );
+  }
+
   return (
     <Screen
       header={
         <TabHeader title="Reminders">
           <SyncIndicator />
         </TabHeader>
-      }>
-      <EmptyState
-        title="No reminders yet"
-        message="Pip remembers the things that slip your mind."
-        action={{ label: "Go to the timer", onPress: () => navigation.navigate("FocusTab") }}
+      }
+      fab={items.length > 0 && <Fab label="New reminder" onPress={openEditor} />}>
+      {pendingFires.map(pendingFire => (
+        <PendingFireCard key={pendingFire.fire.id} {...pendingFire} />
+      ))}
+      <NotificationPermissionNotice
+        isNeeded={items.some(item => item.reminder.enabled)}
+        isDismissible={false}
+        reason="Reminders reach you as notifications, also when the app is closed."
+        consequence="Reminders can't reach you until you turn them on."
       />
+      {isGeofenceRefused && (
+        <Notice
+          icon="location"
+          title="Place reminders are paused"
+          message="Turn on location in your phone's settings to get them again."
+          action={{ label: "Try again", onPress: () => void dispatch(requestReconcile()) }}
+        />
+      )}
+      {renderSection("At a time", "time")}
+      {renderSection("At a place", "place")}
+      {items.length === 0 && (
+        <EmptyState
+          title="No reminders yet"
+          message="Medication, keys, the bins: Pip remembers, and asks again if you're busy."
+          action={{ label: "New reminder", onPress: openEditor }}
+        />
+      )}
+      {accessSheet}
     </Screen>
   );
 }

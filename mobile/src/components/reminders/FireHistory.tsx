@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+
+import { formatDayAndTime, formatFire } from "../../domain/reminders/labels";
+import { useCalendar } from "../../hooks/useCalendar";
+import { useReminderActions } from "../../hooks/useReminderActions";
+import { useFireHistory } from "../../hooks/useReminders";
+import { Chip } from "../common/Chip";
+import { Icon } from "../common/Icon";
+import { ListRow } from "../common/ListRow";
+import { RowGroup } from "../common/RowGroup";
+import { SectionHeader } from "../common/SectionHeader";
+
+/** The latest fires of a reminder. One that got no answer can still be confirmed. */
+export function FireHistory({ reminderId }: { reminderId: string }): ReactNode {
+  const calendar = useCalendar();
+  const fires = useFireHistory(reminderId);
+  const { confirmFire } = useReminderActions();
+
+  if (fires.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="History" variant="rowTitle" />
+      <RowGroup>
+        {fires.map(fire => {
+          const firedTime = formatDayAndTime(Date.parse(fire.firedAt), calendar);
+          return fire.state === "confirmed" ? (
+            <ListRow
+              key={fire.id}
+              leading={<Icon name="checkmark-circle" color="accent" />}
+              title={formatFire(fire, calendar)}
+              subtitle={`Asked ${firedTime}`}
+            />
+          ) : (
+            <ListRow
+              key={fire.id}
+              icon="ellipse-outline"
+              title={formatFire(fire, calendar)}
+              subtitle="No answer"
+              trailing={
+                <Chip
+                  label="Done"
+                  accessibilityLabel={`Done: asked ${firedTime}`}
+                  onPress={() => confirmFire(fire)}
+                />
+              }
+            />
+          );
+        })}
+      </RowGroup>
+    </>
+  );
+}

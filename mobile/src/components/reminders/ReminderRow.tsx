@@ -1,0 +1,142 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { getLocalDate } from "../../domain/dates";
+import { formatDayAndTime, formatFire, formatSchedule } from "../../domain/reminders/labels";
+import { useCalendar } from "../../hooks/useCalendar";
+import { usePermission } from "../../hooks/usePermission";
+import { useReminderActions } from "../../hooks/useReminderActions";
+import type { ReminderItem } from "../../hooks/useReminders";
+import type { Calendar } from "../../store/deviceSlice";
+import { sizes, spacing, type ColorName } from "../../theme";
+import { AppText } from "../common/AppText";
+import { IconTile } from "../common/IconTile";
+import { SpringPressable } from "../common/SpringPressable";
+import { SwipeableRow } from "../common/SwipeableRow";
+import { Switch } from "../common/Switch";
+
+interface ReminderRowProps {
+  item: ReminderItem;
+  onPress(): void;
+  onToggle(isOn: boolean): void;
+}
+
+interface Status {
+  text: string;
+  color: ColorName;
+}
+
+const ICON_COLUMN_WIDTH = 44 + spacing.md;
+/** From here on the text needs the icon's width. */
+const LARGE_FONT_SCALE = 1.5;
+
+/** What happened today answers "did I do it?", so it outranks the next time. */
+function getStatus(item: ReminderItem, calendar: Calendar): Status | null {
+  const { reminder, latestFire, nextOccurrence } = item;
+  const hasFiredToday =
+    latestFire &&
+    getLocalDate(Date.parse(latestFire.firedAt), calendar.timeZone) === calendar.today;
+  const hasNextTime = reminder.enabled && nextOccurrence;
+
+  if (latestFire?.state === "confirmed" && (hasFiredToday || !hasNextTime)) {
+    return { text: formatFire(latestFire, calendar), color: "primary" };
+  }
+  if (hasNextTime) {
+    return {
+      text: `Next ${formatDayAndTime(nextOccurrence.dueAt, calendar)}`,
+      color: "textSecondary",
+    };
+  }
+  return latestFire && { text: formatFire(latestFire, calendar), color: "textSecondary" };
+}
+
+export function ReminderRow({ item, onPress, onToggle }: ReminderRowProps): ReactNode {
+  const { reminder, nextOccurrence } = item;
+  const calendar = useCalendar();
+  const location = usePermission("locationAlways");
+  const { removeReminder } = useReminderActions();
+  const hasIcon = useWindowDimensions().fontScale < LARGE_FONT_SCALE;
+
+  const isPlace = reminder.trigger === "place";
+  const needsPermission = isPlace && !!location.status && location.status !== "granted";
+  const canFire = isPlace ? !needsPermission : nextOccurrence !== null;
+  const schedule = formatSchedule(reminder, calendar);
+  const status: Status | null = needsPermission
+    ? { text: "Location permission needed", color: "error" }
+    : getStatus(item, calendar);
+
+  return (
+    <SwipeableRow
+      actions={[
+        {
+          label: "Delete",
+          icon: "trash-outline",
+          tone: "error",
+          onPress: () => removeReminder(reminder),
+        },
+      ]}>
+      <View style={styles.row}>
+        <SpringPressable
+          aria-label={[reminder.title, schedule, status?.text].filter(Boolean).join(", ")}
+          pressedScale={0.985}
+          onPress={() => onPress()}
+          style={[styles.content, needsPermission && styles.contentAboveLink]}>
+          {hasIcon && (
+            <IconTile
+              icon={isPlace ? "location-outline" : "alarm-outline"}
+              tone={isPlace ? "insight" : "primary"}
+            />
+          )}
+          <View style={styles.texts}>
+            <AppText variant="rowTitle">{reminder.title}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {schedule}
+            </AppText>
+            {status && (
+              <AppText variant="caption" color={status.color}>
+                {status.text}
+              </AppText>
+            )}
+          </View>
+        </SpringPressable>
+        <Switch label={reminder.title} isOn={reminder.enabled && canFire} onChange={onToggle} />
+      </View>
+      {needsPermission && (
+        <SpringPressable
+          onPress={location.openSettings}
+          style={[styles.link, hasIcon && styles.indentedLink]}>
+          <AppText variant="captionStrong" color="primary">
+            Open settings
+          </AppText>
+        </SpringPressable>
+      )}
+    </SwipeableRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  contentAboveLink: { paddingBottom: 0 },
+  texts: { flex: 1 },
+  // The touch target reaches up over the caption, so that the link sits close under it.
+  link: {
+    alignSelf: "flex-start",
+    justifyContent: "center",
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.md,
+    marginLeft: spacing.lg,
+  },
+  indentedLink: { marginLeft: spacing.lg + ICON_COLUMN_WIDTH },
+});
