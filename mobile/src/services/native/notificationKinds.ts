@@ -84,5 +84,10 @@ export const ANDROID_CHANNELS: AndroidChannel[] = Object.entries(KIND_SETTINGS).
 /** The actions run in the background, which AppDelegate.swift prepares JavaScript for. */
 export const IOS_REMINDER_CATEGORY: IOSNotificationCategory = {
   id: "reminder",
-  actions: REMINDER_ACTIONS.map(action => ({ id: action, title: ACTION_TITLES[action] })),
+  actions: REMINDER_ACTIONS.map(action => ({
+    id: action,
+    title: ACTION_TITLES[action],
+    foreground: false,
+    authenticationRequired: false,
+  })),
 };
