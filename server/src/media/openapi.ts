@@ -9,7 +9,6 @@ const fileSchema = z.string().meta({ format: "binary" });
 const uploadSchema = uploadFieldsSchema
   .extend({
     file: fileSchema.meta({
-      format: "binary",
       description:
         "JPEG, PNG or WebP up to 10 MB and 65 megapixels; MP4 or MOV up to 100 MB and 60 seconds.",
     }),

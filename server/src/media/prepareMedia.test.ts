@@ -132,6 +132,7 @@ const acceptedFiles = {
   "a photo of exactly 10 MB": () => Buffer.concat([jpeg], 10 * MEGABYTE),
   "a video of exactly 100 MB": () => padVideo(mp4, 100 * MEGABYTE),
   "a video of 60.5 seconds": () => readVideoFixture("60.5-seconds.mp4"),
+  "an MP4 with the 3gp4 brand": () => Buffer.from(mp4).fill("3gp4", 8, 12),
   "a WebP": () => createImage().webp().toBuffer(),
 };
 for (const [description, createFile] of Object.entries(acceptedFiles)) {

@@ -24,8 +24,10 @@ export interface MediaProperties {
 
 const VIDEO_EXTENSIONS: Record<string, string> = {
   "video/mp4": "mp4",
-  "video/x-m4v": "mp4",
   "video/quicktime": "mov",
+  // MP4 containers under another brand in their `ftyp` box.
+  "video/3gpp": "mp4",
+  "video/x-m4v": "mp4",
 };
 
 /**
