@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 
 import { AppText } from "../components/common/AppText";
@@ -16,9 +16,12 @@ interface TabButtonProps {
 }
 
 const ICON_SIZE = 22;
+/** The longest label just fits a bar of this width, so labels scale only into any extra width. */
+const MIN_BAR_WIDTH = 325;
 
 function TabButton({ label, icon, isSelected, onPress }: TabButtonProps): ReactNode {
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const pillStyle = useAnimatedStyle(() => ({
     opacity: withSpring(isSelected ? 1 : 0, springConfig),
     transform: [{ scaleX: withSpring(isSelected ? 1 : 0.6, springConfig) }],
@@ -42,8 +45,7 @@ function TabButton({ label, icon, isSelected, onPress }: TabButtonProps): ReactN
         variant="label"
         color={isSelected ? "primary" : "textSecondary"}
         numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}>
+        maxFontSizeMultiplier={Math.max(1, width / MIN_BAR_WIDTH)}>
         {label}
       </AppText>
     </SpringPressable>

@@ -24,6 +24,7 @@ export type FocusStackParamList = {
   /** `taskId` links the next session: null to no task, undefined to the proposed one. */
   Focus: { taskId?: string | null } | undefined;
   Stats: { segment: StatsSegment } | undefined;
+  Insights: undefined;
 };
 
 export type MeStackParamList = {
@@ -69,7 +70,6 @@ export type TabScreenProps<
 
 declare global {
   // React Navigation types `useNavigation` through this namespace.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootStackParamList {}

@@ -23,6 +23,6 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 6, paddingHorizontal: spacing.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: spacing.xs },
   message: { flex: 1 },
 });

@@ -30,7 +30,13 @@ export function PeriodSwitcher({
         isDisabled={!hasPrevious}
         onPress={() => onShift(-1)}
       />
-      <AppText role="heading" aria-live="polite" variant="rowTitle" isCentered style={styles.title}>
+      <AppText
+        role="heading"
+        accessibilityLiveRegion="polite"
+        variant="rowTitle"
+        isCentered
+        maxFontSizeMultiplier={1.5}
+        style={styles.title}>
         {title}
       </AppText>
       <IconButton

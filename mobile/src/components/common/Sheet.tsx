@@ -8,6 +8,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { useTheme } from "../../contexts/ThemeContext";
 import { radius, sizes, spacing, springConfig } from "../../theme";
 import { AppText } from "./AppText";
+import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
 import { useModalTransition } from "./useModalTransition";
 
 interface SheetProps {
@@ -18,6 +19,8 @@ interface SheetProps {
   onClose?(): void;
   /** Called once the sheet has left the screen, when a system picker can be presented. */
   onDismissed?(): void;
+  /** For a sheet that the user did not open: it waits until every other sheet has closed. */
+  isDeferrable?: boolean;
   /** A 104 dp `UserMascot` that overlaps the top edge. */
   mascot?: ReactNode;
   /** Pinned under the scrolling content, and above the keyboard. */
@@ -35,13 +38,16 @@ export function Sheet({
   message,
   onClose,
   onDismissed,
+  isDeferrable,
   mascot,
   footer,
   children,
 }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { isPresented, progress } = useModalTransition(isVisible, onDismissed);
+  const { isPresented, progress } = useModalTransition(isVisible, onDismissed, isDeferrable);
+  // On a small phone the mascot would leave no room for a field above the keyboard.
+  const hasMascot = !useIsKeyboardVisible() && !!mascot;
   const dragOffset = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
@@ -87,7 +93,7 @@ export function Sheet({
             style={[
               styles.sheet,
               !isVisible && styles.inert,
-              !!mascot && { marginTop: MASCOT_OVERHANG },
+              hasMascot && { marginTop: MASCOT_OVERHANG },
               {
                 backgroundColor: colors.surface,
                 paddingBottom: Math.max(insets.bottom, spacing.lg),
@@ -96,7 +102,7 @@ export function Sheet({
             ]}>
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
-                {mascot ? (
+                {hasMascot ? (
                   <View style={styles.mascot}>{mascot}</View>
                 ) : (
                   <View style={[styles.handle, onClose && { backgroundColor: colors.divider }]} />

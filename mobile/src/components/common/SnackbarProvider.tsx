@@ -44,7 +44,9 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
           onDismiss={() => setIsVisible(false)}
           wrapperStyle={styles.wrapper}
           style={styles.snackbar}>
-          <AppText color="onInverseSurface">{current.text}</AppText>
+          <AppText color="onInverseSurface" maxFontSizeMultiplier={1.5}>
+            {current.text}
+          </AppText>
         </Snackbar>
       )}
     </ShowSnackbarContext>

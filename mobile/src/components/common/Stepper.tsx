@@ -20,6 +20,9 @@ interface StepperProps {
 }
 
 const DIGIT_WIDTH = 10;
+const INPUT_PADDING = 14;
+/** With less room than this, the controls move under the label. */
+const MIN_LABEL_WIDTH = 76;
 
 /** A row for a `RowGroup`. `onChange` only ever receives an integer from `min` to `max`. */
 export function Stepper({
@@ -40,7 +43,9 @@ export function Stepper({
   return (
     <View style={styles.stepper}>
       <View style={styles.row}>
-        <AppText variant="rowTitle" style={styles.label}>
+        <AppText
+          variant="rowTitle"
+          style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
           {label}
         </AppText>
         <View style={styles.controls}>
@@ -59,7 +64,7 @@ export function Stepper({
               accessibilityHint={`${min} to ${max} ${unit}`}
               variant="rowTitle"
               maxLength={String(max).length + 1}
-              style={[styles.input, { width: digitsWidth + 2 * spacing.page }]}
+              style={[styles.input, { width: digitsWidth + 2 * INPUT_PADDING }]}
             />
             {!!unit && (
               <AppText aria-hidden variant="rowTitle" style={styles.unit}>
@@ -95,6 +100,6 @@ const styles = StyleSheet.create({
     minWidth: 72,
   },
   // The negative margin widens the touch target without moving the digits away from the unit.
-  input: { minHeight: sizes.touchTarget, marginHorizontal: -spacing.page, textAlign: "center" },
+  input: { minHeight: sizes.touchTarget, marginHorizontal: -INPUT_PADDING, textAlign: "center" },
   unit: { pointerEvents: "none" },
 });

@@ -16,7 +16,7 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
       <AppText role="heading" variant="title" style={styles.title}>
         {title}
       </AppText>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -31,4 +31,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   title: { flexGrow: 1 },
+  actions: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginLeft: "auto" },
 });

@@ -43,7 +43,11 @@ export function CycleProgress({ timer }: { timer: Timer }): ReactNode {
           />
         ))}
       </View>
-      <AppText variant="caption" color="textSecondary" style={styles.caption}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.5}
+        style={styles.caption}>
         {caption}
       </AppText>
     </View>

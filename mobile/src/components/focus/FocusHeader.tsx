@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { useLevel } from "../../hooks/useLevel";
 import { Chip } from "../common/Chip";
@@ -11,8 +12,11 @@ interface FocusHeaderProps {
   onOpenStats(): void;
 }
 
+const MIN_WIDTH_FOR_LEVEL_ICON = 350;
+
 export function FocusHeader({ onOpenAlbum, onOpenStats }: FocusHeaderProps): ReactNode {
   const { level } = useLevel();
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_LEVEL_ICON;
 
   return (
     <TabHeader title="Focus">
@@ -20,7 +24,7 @@ export function FocusHeader({ onOpenAlbum, onOpenStats }: FocusHeaderProps): Rea
       <Chip
         label={`Lv. ${level}`}
         accessibilityLabel={`Level ${level}`}
-        icon="leaf"
+        icon={hasRoomForIcon ? "leaf" : undefined}
         isLarge
         onPress={onOpenAlbum}
       />

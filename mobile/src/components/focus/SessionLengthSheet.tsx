@@ -21,7 +21,7 @@ interface SessionLengthSheetProps {
 }
 
 const QUICK_START_MINUTES = 5;
-const PRESET_MINUTES = [10, 15, 25, 45];
+const PRESET_MINUTES = [15, 25, 45];
 
 export function SessionLengthSheet({
   isVisible,
@@ -43,7 +43,7 @@ export function SessionLengthSheet({
         <ListRow
           title={`Just ${QUICK_START_MINUTES} minutes`}
           titleColor="primary"
-          subtitle="Hard to begin? Start small, right now."
+          subtitle="Start small, right now."
           icon="play"
           onPress={() => onStart(QUICK_START_MINUTES)}
         />
@@ -61,7 +61,7 @@ export function SessionLengthSheet({
         ))}
       </ChipRow>
       <Stepper
-        label="This session"
+        label="Length"
         value={minutes}
         {...FOCUS_MINUTES_RANGE}
         step={5}

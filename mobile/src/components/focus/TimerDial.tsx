@@ -24,7 +24,7 @@ const PHASE_LABELS: Record<Timer["phase"], { text: string; color: ColorName }> =
   break: { text: "Break", color: "breakText" },
 };
 
-const MIN_SIZE = 200;
+const MIN_SIZE = 188;
 const MAX_SIZE = 300;
 /** The header, tab bar, one card and the buttons, which all stay in view with the ring. */
 const RESERVED_HEIGHT = 380;
@@ -67,7 +67,7 @@ export function TimerDial({ timer, nextSessionMinutes }: TimerDialProps): ReactN
             color={isPaused ? "textSecondary" : "text"}
           />
           <AppText
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant={size < 260 ? "label" : "rowTitle"}
             color={label.color}
             maxFontSizeMultiplier={1.15}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Stats } from "../../database/stats";
 import type { StatsSegment } from "../../domain/stats";
@@ -39,11 +39,13 @@ export function PeriodCard({ segment, stats, onShift, onStartFocus }: PeriodCard
         previousMinutes={stats.previousMinutes}
       />
       {stats.accumulatedMinutes === 0 ? (
-        <EmptyState
-          title="No sessions yet — start your first focus"
-          picture={<UserMascot mood="focus" size={112} />}
-          action={{ label: "Go to the timer", onPress: onStartFocus }}
-        />
+        <View style={styles.emptyState}>
+          <EmptyState
+            title="No sessions yet — start your first focus"
+            picture={<UserMascot mood="focus" size={112} />}
+            action={{ label: "Go to the timer", onPress: onStartFocus }}
+          />
+        </View>
       ) : (
         <BarChart
           // A new period resets the selection and grows the bars again.
@@ -57,5 +59,6 @@ export function PeriodCard({ segment, stats, onShift, onStartFocus }: PeriodCard
 }
 
 const styles = StyleSheet.create({
+  emptyState: { alignSelf: "center", maxWidth: 260 },
   card: { paddingTop: spacing.xs },
 });

@@ -3,14 +3,15 @@ import { useState, type ReactNode } from "react";
 import { ButtonRow } from "../../components/common/ButtonRow";
 import { NotificationPermissionNotice } from "../../components/common/NotificationPermissionNotice";
 import { Screen } from "../../components/common/Screen";
+import { BreakNotice } from "../../components/focus/BreakNotice";
 import { CycleProgress } from "../../components/focus/CycleProgress";
 import { FocusHeader } from "../../components/focus/FocusHeader";
 import { FocusTask } from "../../components/focus/FocusTask";
+import { IdleNotice } from "../../components/focus/IdleNotice";
 import { ParkThoughtButton } from "../../components/focus/ParkThoughtButton";
 import { StartControls } from "../../components/focus/StartControls";
 import { TimerControls } from "../../components/focus/TimerControls";
 import { TimerDial } from "../../components/focus/TimerDial";
-import { TimerNotice } from "../../components/focus/TimerNotice";
 import { TodayTile } from "../../components/focus/TodayTile";
 import { useKeepAwake } from "../../hooks/useKeepAwake";
 import { useNextTask } from "../../hooks/useNextTask";
@@ -50,7 +51,7 @@ export function FocusScreen({
       }>
       <TimerDial timer={timer} nextSessionMinutes={nextSessionMinutes} />
       <CycleProgress timer={timer} />
-      <TimerNotice timer={timer} />
+      {timer.phase === "break" && <BreakNotice timer={timer} />}
       <FocusTask
         timer={timer}
         nextTask={nextTask.task}
@@ -64,6 +65,7 @@ export function FocusScreen({
             onMinutesChange={setPickedMinutes}
             onStart={startTimer}
           />
+          <IdleNotice />
           <ButtonRow>
             <TodayTile onPress={() => navigation.navigate("Stats", { segment: "day" })} />
           </ButtonRow>
@@ -71,12 +73,12 @@ export function FocusScreen({
       ) : (
         <TimerControls timer={timer} />
       )}
-      <ParkThoughtButton isShown={timer.phase === "focus"} />
       <NotificationPermissionNotice
         isNeeded={timer.phase === "focus"}
         reason="Pip can tell you when time is up, even with your phone locked."
         consequence="The timer keeps running, but you won't hear it end outside the app."
       />
+      <ParkThoughtButton isShown={timer.phase === "focus"} />
     </Screen>
   );
 }

@@ -1,39 +1,21 @@
 import type { ReactNode } from "react";
 
 import { getLocalDate } from "../../domain/dates";
-import { formatCount, formatDuration } from "../../domain/format";
-import { isDoubleBreak, type Timer } from "../../domain/timer";
+import { formatDuration } from "../../domain/format";
 import { useCalendar } from "../../hooks/useCalendar";
 import { useTodayFocus } from "../../hooks/useStats";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { dismissLastSession } from "../../store/timer";
 import { Notice } from "../common/Notice";
+import { formatSessionResult } from "./formatSessionResult";
 
-function formatSessionResult(minutes: number): string {
-  return `You focused for ${formatCount(minutes, "minute")}`;
-}
-
-/** At most one message between sessions: the break, the suggestion to rest, or the last result. */
-export function TimerNotice({ timer }: { timer: Timer }): ReactNode {
+/** At most one message between sessions: the suggestion to rest, or else the last result. */
+export function IdleNotice(): ReactNode {
   const dispatch = useAppDispatch();
   const { today, timeZone } = useCalendar();
   const todayFocus = useTodayFocus();
   const lastSession = useAppSelector(state => state.timer.lastSession);
 
-  if (timer.phase === "focus") return null;
-  if (timer.phase === "break") {
-    return (
-      <Notice
-        icon="cafe"
-        title={
-          isDoubleBreak(timer)
-            ? "You earned a double break"
-            : formatSessionResult(timer.focusMinutes)
-        }
-        message="Stand up, stretch, drink some water."
-      />
-    );
-  }
   if (todayFocus.isRestSuggested) {
     return (
       <Notice
