@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import type { AttackBlock, AttackRun, ReplanRequest } from "../api/generated";
 import {
+  type Block,
   type BlockDraft,
   endRun,
   getCurrentLabel,
@@ -15,6 +16,7 @@ import {
 } from "./blocks";
 import { setCountdownPaused } from "./countdown";
 import { toInstant } from "./dates";
+import { formatDuration } from "./format";
 import { createTitleSchema } from "./tasks";
 
 export const TOTAL_MINUTES_RANGE = { min: 15, max: 480 };
@@ -41,6 +43,8 @@ export const blockListSchema = z.object({
     }),
   ),
 });
+
+export type BlockList = z.infer<typeof blockListSchema>;
 
 export function getInitialTotalMinutes(estimatedMinutes?: number | null): number {
   return Math.max(TOTAL_MINUTES_RANGE.min, estimatedMinutes ?? DEFAULT_TOTAL_MINUTES);
@@ -125,6 +129,23 @@ export function retryReplan(run: Run, now: number): Run {
   if (run.phase !== "running" || run.replanOutcome?.status !== "failed") return run;
   const countdown = setCountdownPaused(run.countdown, true, now);
   return { ...setActiveBlockState(run, "pending"), phase: "replanning", countdown };
+}
+
+/** What the latest replan did to `block`: "New", "Was 20 min", or undefined for nothing. */
+export function describeBlockChange({ replanOutcome }: Run, block: Block): string | undefined {
+  if (replanOutcome?.status !== "applied" || isBlockEnded(block)) return undefined;
+  const replacedBlock = replanOutcome.replacedBlocks.find(({ label }) => label === block.label);
+  if (!replacedBlock) return "New";
+  if (replacedBlock.minutes === block.minutes) return undefined;
+  return `Was ${formatDuration(replacedBlock.minutes)}`;
+}
+
+/** The labels that the latest replan left out. */
+export function listDroppedLabels({ blocks, replanOutcome }: Run): string[] {
+  if (replanOutcome?.status !== "applied") return [];
+  return replanOutcome.replacedBlocks
+    .map(block => block.label)
+    .filter(label => !blocks.some(block => block.label === label));
 }
 
 export function canAddExtraBlock({ blocks }: Run): boolean {

@@ -38,6 +38,7 @@ function describeFailure(error: Error): AiFailure {
   if (code === "ai_quota_exceeded") {
     return { code, message: "That's all the AI help for today. It's back tomorrow." };
   }
+  if (code === "refresh_limit_reached") return { code, message: "More refreshes tomorrow" };
   return { code, message: "Couldn't generate, try again" };
 }
 

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
 import { FocusScreen } from "../screens/focus/FocusScreen";
+import { InsightsScreen } from "../screens/insights/InsightsScreen";
 import { StatsScreen } from "../screens/stats/StatsScreen";
 import type { FocusStackParamList } from "./routes";
 
@@ -12,6 +13,7 @@ export function FocusStack(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Focus" component={FocusScreen} />
       <Stack.Screen name="Stats" component={StatsScreen} />
+      <Stack.Screen name="Insights" component={InsightsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { RunPrompt } from "../components/attack/RunPrompt";
 import { renderAlbumFlows } from "./albumFlows";
 import { renderAttackFlows } from "./attackFlows";
 import { renderPlanFlows } from "./planFlows";
@@ -13,12 +14,15 @@ import { TabNavigator } from "./TabNavigator";
  */
 export function RootStack(): ReactNode {
   return (
-    <Root.Navigator screenOptions={{ headerShown: false, animation: "slide_from_bottom" }}>
-      <Root.Screen name="Tabs" component={TabNavigator} />
-      {renderAlbumFlows()}
-      {renderAttackFlows()}
-      {renderPlanFlows()}
-      {renderRemindersFlows()}
-    </Root.Navigator>
+    <>
+      <Root.Navigator screenOptions={{ headerShown: false, animation: "slide_from_bottom" }}>
+        <Root.Screen name="Tabs" component={TabNavigator} />
+        {renderAlbumFlows()}
+        {renderAttackFlows()}
+        {renderPlanFlows()}
+        {renderRemindersFlows()}
+      </Root.Navigator>
+      <RunPrompt />
+    </>
   );
 }

@@ -6,6 +6,7 @@ import { getRow } from "../database/rows";
 import { buildBlockRows, buildRunRow } from "../domain/attack";
 import {
   advanceRun,
+  type BlockDraft,
   createRun,
   endBlock,
   isAlarmDue,
@@ -87,13 +88,16 @@ function startRun(options: Omit<RunOptions, "id" | "taskId">, task?: PlanTask): 
   };
 }
 
-export interface AttackOptions extends Pick<RunOptions, "title" | "blocks"> {
+/** What a time-attack is for: a task, a goal, or only a title. */
+export interface AttackSubject {
+  title: string;
   task?: PlanTask;
   goalId?: string;
 }
 
-export function startAttack({ title, blocks, task, goalId }: AttackOptions): AppThunk<boolean> {
-  return startRun({ kind: "attack", title, blocks, goalId: goalId ?? task?.goalId ?? null }, task);
+export function startAttack(subject: AttackSubject, blocks: BlockDraft[]): AppThunk<boolean> {
+  const { title, task, goalId = task?.goalId ?? null } = subject;
+  return startRun({ kind: "attack", title, blocks, goalId }, task);
 }
 
 /** Returns whether the steps of the routine's day `task` are now playing. */

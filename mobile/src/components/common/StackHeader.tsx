@@ -9,8 +9,8 @@ import { IconButton } from "./IconButton";
 interface StackHeaderProps {
   title: string;
   subtitle?: string;
-  /** "close" is for flows that cover the tabs. Both go back. */
-  leadingButton?: "back" | "close";
+  /** "close" is for flows that cover the tabs, "minimize" for one that keeps running. All go back. */
+  leadingButton?: keyof typeof LEADING_BUTTONS;
   /** One `IconButton` at the end of the row. */
   action?: ReactNode;
 }
@@ -18,6 +18,7 @@ interface StackHeaderProps {
 const LEADING_BUTTONS = {
   back: { icon: "chevron-back", label: "Back" },
   close: { icon: "close", label: "Close" },
+  minimize: { icon: "chevron-down", label: "Minimize" },
 } as const;
 
 export function StackHeader({

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from "react";
+import { useEffect, useEffectEvent, useLayoutEffect, useState, useSyncExternalStore } from "react";
 import { useSharedValue, withSpring, withTiming, type SharedValue } from "react-native-reanimated";
 
 import { springConfig } from "../../theme";
@@ -15,12 +15,39 @@ const NATIVE_DISMISSAL_MS = 80;
 
 // iOS refuses to present a modal while a sibling is on screen, so an entry waits for any exit.
 let exitingModalCount = 0;
+let presentedModalCount = 0;
+const countListeners = new Set<() => void>();
 
-export function useModalTransition(isVisible: boolean, onDismissed?: () => void): ModalTransition {
+function addToPresentedCount(increment: number): void {
+  presentedModalCount += increment;
+  countListeners.forEach(notifyListener => notifyListener());
+}
+
+function subscribeToPresentedCount(listener: () => void): () => void {
+  countListeners.add(listener);
+  return () => countListeners.delete(listener);
+}
+
+/** With `isDeferrable`, the entry also waits for modals that are not exiting. */
+export function useModalTransition(
+  isVisible: boolean,
+  onDismissed?: () => void,
+  isDeferrable: boolean = false,
+): ModalTransition {
   const [isPresented, setIsPresented] = useState(false);
   const progress = useSharedValue(0);
   const notifyDismissed = useEffectEvent(() => onDismissed?.());
   const isExiting = isPresented && !isVisible;
+  const isDeferred = useSyncExternalStore(
+    subscribeToPresentedCount,
+    () => isDeferrable && !isPresented && presentedModalCount > 0,
+  );
+
+  useEffect(() => {
+    if (!isPresented) return;
+    addToPresentedCount(1);
+    return () => addToPresentedCount(-1);
+  }, [isPresented]);
 
   // A layout effect, so that it precedes the entry effect of a modal that opens in the same render.
   useLayoutEffect(() => {
@@ -38,14 +65,15 @@ export function useModalTransition(isVisible: boolean, onDismissed?: () => void)
   }, [isExiting, progress]);
 
   useEffect(() => {
-    if (!isVisible) return;
-    const delayMs = exitingModalCount > 0 ? EXIT_DURATION_MS + NATIVE_DISMISSAL_MS : 0;
+    if (!isVisible || isDeferred) return;
+    const delayMs =
+      exitingModalCount > 0 || isDeferrable ? EXIT_DURATION_MS + NATIVE_DISMISSAL_MS : 0;
     const timeout = setTimeout(() => {
       setIsPresented(true);
       progress.set(withSpring(1, { ...springConfig, dampingRatio: 1 }));
     }, delayMs);
     return () => clearTimeout(timeout);
-  }, [isVisible, progress]);
+  }, [isVisible, isDeferrable, isDeferred, progress]);
 
   return { isPresented, progress };
 }

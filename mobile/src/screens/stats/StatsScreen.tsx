@@ -6,6 +6,7 @@ import { SegmentedControl } from "../../components/common/SegmentedControl";
 import { StackHeader } from "../../components/common/StackHeader";
 import { StatTile } from "../../components/common/StatTile";
 import { SyncIndicator } from "../../components/common/SyncIndicator";
+import { InsightsLink } from "../../components/insights/InsightsLink";
 import { PeriodCard } from "../../components/stats/PeriodCard";
 import type { StatsSegment } from "../../domain/stats";
 import { useStats } from "../../hooks/useStats";
@@ -56,6 +57,7 @@ export function StatsScreen({
           unit="min"
         />
       </ButtonRow>
+      <InsightsLink onPress={() => navigation.navigate("Insights")} />
     </Screen>
   );
 }

@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import {
+  extendBlock,
+  listPendingBlocks,
+  reopenPreviousBlock,
+  type Run,
+  setRunPaused,
+} from "../../domain/blocks";
+import { useAppDispatch } from "../../hooks/useStore";
+import { endActiveBlock, updateRun } from "../../store/run";
+import { spacing } from "../../theme";
+import { Button } from "../common/Button";
+import { ButtonRow } from "../common/ButtonRow";
+import { IconButton } from "../common/IconButton";
+import { RUN_LABELS } from "./runLabels";
+
+export function RunControls({ run }: { run: Run }): ReactNode {
+  const dispatch = useAppDispatch();
+  const isPaused = run.phase === "running" && run.countdown.isPaused;
+
+  return (
+    <>
+      {run.kind === "routine" && (
+        <ButtonRow>
+          <Button
+            label="+1 min"
+            variant="tonal"
+            isCompact
+            onPress={() => dispatch(updateRun(extendBlock))}
+          />
+          <Button
+            label="Skip"
+            variant="secondary"
+            isCompact
+            onPress={() => dispatch(endActiveBlock("missed"))}
+          />
+        </ButtonRow>
+      )}
+      <View style={styles.row}>
+        <IconButton
+          icon="arrow-undo"
+          label={`Back to the previous ${RUN_LABELS[run.kind].block.toLowerCase()}`}
+          variant="secondary"
+          isDisabled={!run.previousCountdown}
+          onPress={() => dispatch(updateRun(reopenPreviousBlock))}
+        />
+        <Button
+          label={listPendingBlocks(run).length > 0 ? "Done" : "Finish"}
+          icon="checkmark"
+          onPress={() => dispatch(endActiveBlock("done"))}
+          style={styles.mainButton}
+        />
+        <IconButton
+          icon={isPaused ? "play" : "pause"}
+          label={isPaused ? "Resume" : "Pause"}
+          variant={isPaused ? "break" : "secondary"}
+          onPress={() =>
+            dispatch(updateRun((current, now) => setRunPaused(current, !isPaused, now)))
+          }
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  mainButton: { flex: 1 },
+});
