@@ -128,7 +128,8 @@ function countEarlierTasks(database: Database, today: LocalDate, limit: number):
 }
 
 function hasPlannedAnything(database: Database): boolean {
-  const sql = `SELECT 1 FROM tasks WHERE due_date IS NOT NULL
+  // A range on due_date uses the index to skip the tombstones, whose date is NULL.
+  const sql = `SELECT 1 FROM tasks WHERE due_date > ''
     UNION ALL SELECT 1 FROM routines WHERE NOT is_deleted LIMIT 1`;
   return database.selectAll(sql).length > 0;
 }

@@ -6,6 +6,7 @@ import { formatCount, formatRelativeDate } from "../domain/format";
 import type { PlanTask, TaskItem } from "../domain/tasks";
 import { deleteTask, ensureTaskStored, putTasks, setTaskDone, updateTasks } from "../store/tasks";
 import { useCalendar } from "./useCalendar";
+import { usePlayRoutine } from "./useRun";
 import { useAppDispatch, useAppSelector } from "./useStore";
 
 export interface TaskActions {
@@ -15,7 +16,9 @@ export interface TaskActions {
   moveTasks(tasks: PlanTask[], dueDate: LocalDate): void;
   removeTask(task: PlanTask): void;
   restoreSkippedTask(task: PlanTask): void;
+  /** Plays a routine that has steps, and opens Focus with any other task linked. */
   playTask(item: TaskItem): void;
+  openTimeAttack(task: PlanTask): void;
   editTask(task: PlanTask): void;
 }
 
@@ -23,6 +26,7 @@ export function useTaskActions(): TaskActions {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showSnackbar = useShowSnackbar();
+  const playRoutine = usePlayRoutine();
   const { today } = useCalendar();
   const isTimerIdle = useAppSelector(state => state.timer.current.phase === "idle");
 
@@ -50,13 +54,17 @@ export function useTaskActions(): TaskActions {
       }
     },
     restoreSkippedTask: task => dispatch(updateTasks([task], { skipped: false })),
-    playTask({ task }) {
+    playTask({ task, stepCount }) {
+      if (stepCount) return playRoutine(task);
       if (!dispatch(ensureTaskStored(task))) return;
       navigation.navigate("Tabs", {
         screen: "FocusTab",
         params: { screen: "Focus", params: { taskId: task.id }, pop: true },
       });
       if (!isTimerIdle) showSnackbar({ text: "It's up next, after this session." });
+    },
+    openTimeAttack(task) {
+      if (dispatch(ensureTaskStored(task))) navigation.navigate("TimeAttack", { taskId: task.id });
     },
     editTask: task => navigation.navigate("TaskEditor", { task }),
   };

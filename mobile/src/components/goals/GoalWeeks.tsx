@@ -7,6 +7,7 @@ import type { TaskItem } from "../../domain/tasks";
 import { useCalendar } from "../../hooks/useCalendar";
 import { spacing } from "../../theme";
 import { AppText } from "../common/AppText";
+import { Button } from "../common/Button";
 import { IconButton } from "../common/IconButton";
 import { TaskList, type TaskSection } from "../plan/TaskList";
 import { TaskProgress } from "../plan/TaskProgress";
@@ -49,7 +50,20 @@ export function GoalWeeks({ goal, items }: GoalWeeksProps): ReactNode {
     return { key: `week-${weekIndex}`, header, items: weekItems, variant: "goal" };
   }
 
-  const summary = <GoalCard goal={goal} doneCount={doneCount} totalCount={items.length} />;
+  const summary = (
+    <>
+      <GoalCard goal={goal} doneCount={doneCount} totalCount={items.length} />
+      {doneCount < items.length && (
+        <Button
+          label="Time-attack this goal"
+          icon="flash"
+          variant="surface"
+          isCompact
+          onPress={() => navigation.navigate("TimeAttack", { goalId: goal.id })}
+        />
+      )}
+    </>
+  );
   const weekSections = Array.from({ length: goal.weeks }, (_, index) => createWeekSection(index));
   return <TaskList sections={[{ key: "summary", header: summary, items: [] }, ...weekSections]} />;
 }

@@ -40,6 +40,12 @@ export function useTaskMenu(): TaskMenu {
       icon: "play-outline",
       onPress: () => actions.playTask(item),
     },
+    isOpen &&
+      !item.stepCount && {
+        title: "Time-attack",
+        icon: "flash-outline",
+        onPress: () => actions.openTimeAttack(task),
+      },
     {
       title: routineId ? "Edit this day" : "Edit",
       icon: "pencil-outline",

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from "react";
 
+import { ActiveRunPanel } from "../../components/attack/ActiveRunPanel";
+import { TimeAttackTile } from "../../components/attack/TimeAttackTile";
 import { ButtonRow } from "../../components/common/ButtonRow";
 import { NotificationPermissionNotice } from "../../components/common/NotificationPermissionNotice";
 import { Screen } from "../../components/common/Screen";
@@ -15,6 +17,7 @@ import { TimerDial } from "../../components/focus/TimerDial";
 import { TodayTile } from "../../components/focus/TodayTile";
 import { useKeepAwake } from "../../hooks/useKeepAwake";
 import { useNextTask } from "../../hooks/useNextTask";
+import { useActiveRun } from "../../hooks/useRun";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { useUser } from "../../hooks/useUser";
 import type { FocusStackParamList, TabScreenProps } from "../../navigation/routes";
@@ -28,6 +31,7 @@ export function FocusScreen({
   const dispatch = useAppDispatch();
   const user = useUser();
   const timer = useAppSelector(state => state.timer.current);
+  const run = useActiveRun();
   const [pickedMinutes, setPickedMinutes] = useState<number | null>(null);
   const nextTask = useNextTask(route.params?.taskId);
   useKeepAwake(timer.phase !== "idle" && !timer.countdown.isPaused);
@@ -41,6 +45,38 @@ export function FocusScreen({
     setPickedMinutes(null);
   }
 
+  function renderTimer(defaultMinutes: number): ReactNode {
+    return (
+      <>
+        <TimerDial timer={timer} nextSessionMinutes={nextSessionMinutes} />
+        <CycleProgress timer={timer} />
+        {timer.phase === "break" && <BreakNotice timer={timer} />}
+        <FocusTask
+          timer={timer}
+          nextTask={nextTask.task}
+          onPick={taskId => navigation.setParams({ taskId })}
+        />
+        {timer.phase === "idle" ? (
+          <>
+            <StartControls
+              minutes={nextSessionMinutes}
+              defaultMinutes={defaultMinutes}
+              onMinutesChange={setPickedMinutes}
+              onStart={startTimer}
+            />
+            <IdleNotice />
+            <ButtonRow>
+              <TodayTile onPress={() => navigation.navigate("Stats", { segment: "day" })} />
+              <TimeAttackTile />
+            </ButtonRow>
+          </>
+        ) : (
+          <TimerControls timer={timer} />
+        )}
+      </>
+    );
+  }
+
   return (
     <Screen
       header={
@@ -49,36 +85,13 @@ export function FocusScreen({
           onOpenStats={() => navigation.navigate("Stats")}
         />
       }>
-      <TimerDial timer={timer} nextSessionMinutes={nextSessionMinutes} />
-      <CycleProgress timer={timer} />
-      {timer.phase === "break" && <BreakNotice timer={timer} />}
-      <FocusTask
-        timer={timer}
-        nextTask={nextTask.task}
-        onPick={taskId => navigation.setParams({ taskId })}
-      />
-      {timer.phase === "idle" ? (
-        <>
-          <StartControls
-            minutes={nextSessionMinutes}
-            defaultMinutes={user.focusMinutes}
-            onMinutesChange={setPickedMinutes}
-            onStart={startTimer}
-          />
-          <IdleNotice />
-          <ButtonRow>
-            <TodayTile onPress={() => navigation.navigate("Stats", { segment: "day" })} />
-          </ButtonRow>
-        </>
-      ) : (
-        <TimerControls timer={timer} />
-      )}
+      {run ? <ActiveRunPanel run={run} /> : renderTimer(user.focusMinutes)}
       <NotificationPermissionNotice
         isNeeded={timer.phase === "focus"}
         reason="Pip can tell you when time is up, even with your phone locked."
         consequence="The timer keeps running, but you won't hear it end outside the app."
       />
-      <ParkThoughtButton isShown={timer.phase === "focus"} />
+      <ParkThoughtButton isShown={timer.phase === "focus" || run !== null} />
     </Screen>
   );
 }

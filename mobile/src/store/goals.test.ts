@@ -1,0 +1,74 @@
+import { createSignedInPhone } from "../../dev/testing/testPhone";
+import { createGoal, deleteGoal, putGoal } from "./goals";
+import { setTaskDone } from "./tasks";
+
+const GOAL_ID = "5b0f1c1e-6d0a-4b0e-9a55-0c7d1f2a3b4c";
+const DRAFT = {
+  title: "Learn guitar",
+  weeks: 2,
+  startsNextWeek: false,
+  tasks: [0, 0, 1, 1].map((weekIndex, index) => ({ weekIndex, title: `Task ${index}` })),
+};
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date("2027-01-11T09:00+01:00") });
+});
+
+function countRows(source) {
+  return { goals: source.listRows("goals").length, tasks: source.listRows("tasks").length };
+}
+
+test("a goal whose sync reply is lost is stored once on both sides", async () => {
+  const phone = await createSignedInPhone();
+  phone.api.interceptRequests((_request, forward) => {
+    forward();
+    return null;
+  });
+  phone.dispatch(createGoal(GOAL_ID, DRAFT));
+  await phone.synchronize();
+  phone.api.interceptRequests(null);
+  await phone.synchronize();
+
+  expect(countRows(phone)).toEqual({ goals: 1, tasks: 4 });
+  expect(countRows(phone.api)).toEqual({ goals: 1, tasks: 4 });
+});
+
+test("saving a draft twice stores it once", async () => {
+  const phone = await createSignedInPhone();
+  phone.dispatch(createGoal(GOAL_ID, DRAFT));
+  phone.dispatch(createGoal(GOAL_ID, DRAFT));
+
+  expect(countRows(phone)).toEqual({ goals: 1, tasks: 4 });
+});
+
+test("a write that fails on the last task stores no part of the goal", async () => {
+  const phone = await createSignedInPhone();
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  phone.services.database.executeScript(
+    `CREATE TRIGGER fail_insert BEFORE INSERT ON tasks WHEN new.row_json ->> 'title' = 'Task 3'
+     BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
+  );
+
+  expect(phone.dispatch(createGoal(GOAL_ID, DRAFT))).toBe(false);
+  expect(countRows(phone)).toEqual({ goals: 0, tasks: 0 });
+});
+
+test("deleting a goal keeps only its done tasks", async () => {
+  const phone = await createSignedInPhone();
+  phone.dispatch(createGoal(GOAL_ID, DRAFT));
+  phone.dispatch(setTaskDone(phone.listRows("tasks")[0], true));
+  phone.dispatch(deleteGoal(GOAL_ID));
+
+  expect(phone.listRows("goals")).toEqual([]);
+  expect(phone.listRows("tasks")).toMatchObject([{ done: true }]);
+});
+
+test("undoing the deletion restores the goal and its tasks", async () => {
+  const phone = await createSignedInPhone();
+  phone.dispatch(createGoal(GOAL_ID, DRAFT));
+  const [goal] = phone.listRows("goals");
+  const deletedTasks = phone.dispatch(deleteGoal(GOAL_ID));
+  phone.dispatch(putGoal(goal, deletedTasks));
+
+  expect(countRows(phone)).toEqual({ goals: 1, tasks: 4 });
+});
