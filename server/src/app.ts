@@ -1,5 +1,6 @@
 import express, { type Express } from "express";
 import helmet from "helmet";
+import { createDeletionPageRouter } from "./account/deletionPage.js";
 import { createAccountRouter } from "./account/routes.js";
 import { createAiRouter } from "./ai/routes.js";
 import { createAuthentication } from "./auth/authenticate.js";
@@ -32,7 +33,6 @@ export function createApp(dependencies: AppDependencies): Express {
   });
   app.use(createRequestLimit(limits.requestsPerMinute * USERS_PER_ADDRESS, getClientAddress));
 
-  app.use(createHealthRouter(pool));
   app.use("/v1/auth", createAuthRouter(dependencies, authenticate));
 
   // Every /v1 route below requires a token, and no body is read without one.
@@ -47,6 +47,10 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createAiRouter(dependencies));
   app.use(createMediaRouter(dependencies));
   app.use(createPushRouter(dependencies));
+
+  // These need no token. They come last, as each router that a request passes delays it.
+  app.use(createHealthRouter(pool));
+  app.use(createDeletionPageRouter(dependencies));
 
   app.use(() => {
     throw new ProblemError("not_found", "No route matches the method and path.");

@@ -16,12 +16,14 @@ export type CredentialVerifier = (
 ) => Promise<VerifiedAccount | undefined>;
 
 export function createCredentialVerifier(pool: pg.Pool, limits: Limits): CredentialVerifier {
+  const addressLimiter = createSharedLimiter(pool, limits, "signInsPerAddress");
   const pairLimiter = createSharedLimiter(pool, limits, "passwordFailuresPerEmailAndAddress");
   const emailLimiter = createSharedLimiter(pool, limits, "passwordFailuresPerEmail");
 
   return async ({ email, password }, clientAddress) => {
     // An attempt counts before it is checked, so that concurrent guesses cannot exceed the limit.
     const pairKey = `${clientAddress} ${email}`;
+    await addressLimiter.consume(clientAddress);
     await pairLimiter.consume(pairKey);
     await emailLimiter.consume(email);
 

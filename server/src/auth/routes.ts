@@ -38,9 +38,7 @@ export function createAuthRouter(
 
   router.post("/sign-in", async (request, response) => {
     const credentials = parseInput(signInSchema, request.body);
-    const clientAddress = getClientAddress(request);
-    await signInLimiter.consume(clientAddress);
-    const account = await verifyCredentials(credentials, clientAddress);
+    const account = await verifyCredentials(credentials, getClientAddress(request));
     const session = account && (await signIn(pool, account));
     if (!session) throw new ProblemError("invalid_credentials", "The email or password is wrong.");
     response.json(session);
