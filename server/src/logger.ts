@@ -1,7 +1,12 @@
-import { pino, type DestinationStream, type Logger } from "pino";
+import { destination, pino, type DestinationStream, type Logger } from "pino";
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serializeError } }, destination);
+/** Buffers the lines, which saves a blocking write per request. Pino flushes them on exit. */
+function createBufferedStdout(): DestinationStream {
+  return destination({ sync: false, minLength: 4096, periodicFlush: 250 });
+}
+
+export function createLogger(level: string, stream = createBufferedStdout()): Logger {
+  return pino({ level, serializers: { err: serializeError } }, stream);
 }
 
 /** Omits other properties: database and parser errors carry row values and request bodies. */

@@ -6,6 +6,7 @@ export type Queryable = Pick<pg.Pool, "query">;
 
 export const CONNECTION_TIMEOUT_MS = 5_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
+const IDLE_TIMEOUT_MS = 5 * 60 * 1000;
 
 export function createPool(databaseUrl: string, logger: Logger, maxConnections = 10): pg.Pool {
   const types = new pg.TypeOverrides();
@@ -21,6 +22,8 @@ export function createPool(databaseUrl: string, logger: Logger, maxConnections =
     statement_timeout: STATEMENT_TIMEOUT_MS,
     // Covers a database host that stops responding without closing the connection.
     query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
+    // A connection holds its prepared statements, which a new one must plan again.
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     types,
   });

@@ -1,9 +1,9 @@
-import type { z } from "zod";
+import { z } from "zod";
 import { profileSchema } from "../account/schemas.js";
 import { uuidSchema } from "../schemas/primitives.js";
 import { tombstoneSchema, userSchema } from "../schemas/rows.js";
 import type { Collection, SyncedRow } from "./collection.js";
-import { usersCollection } from "./collections.js";
+import { ownedCollections } from "./collections.js";
 
 const profileChangeSchema = profileSchema.extend({
   id: uuidSchema,
@@ -11,6 +11,11 @@ const profileChangeSchema = profileSchema.extend({
 });
 
 const bareTombstoneSchema = tombstoneSchema.pick({ id: true, updatedAt: true, deletedAt: true });
+
+// A compiled schema validates a batch several times faster.
+const rowSchemas = new Map(
+  ownedCollections.map(collection => [collection, z.compile(collection.schema)]),
+);
 
 function getField(change: unknown, field: string): unknown {
   return typeof change === "object" && change !== null ? Reflect.get(change, field) : undefined;
@@ -21,8 +26,9 @@ export function parseChange(
   collection: Collection,
   change: unknown,
 ): z.ZodSafeParseResult<SyncedRow> {
-  if (collection === usersCollection) return profileChangeSchema.safeParse(change);
-  if (getField(change, "deletedAt") == null) return collection.schema.safeParse(change);
+  const rowSchema = rowSchemas.get(collection);
+  if (!rowSchema) return profileChangeSchema.safeParse(change);
+  if (getField(change, "deletedAt") == null) return rowSchema.safeParse(change);
   // A whole row may have a field of the same name and another type, as AttackRun.status.
   const schema = collection.tombstoneField ? tombstoneSchema : bareTombstoneSchema;
   return schema.safeParse(change);

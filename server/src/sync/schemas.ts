@@ -24,13 +24,17 @@ export const syncRequestSchema = z
   .object({ syncCursor: syncCursorSchema, changes: syncChangesSchema })
   .meta({ id: "SyncRequest" });
 
+function countChanges(changes: Partial<Record<string, unknown[]>>): number {
+  return Object.values(changes).reduce((count, rows = []) => count + rows.length, 0);
+}
+
 /** What the server requires of the request as a whole. Each change is then validated alone. */
 export const syncEnvelopeSchema = z.object({
   syncCursor: syncCursorSchema,
   changes: z
     .partialRecord(z.enum(collections.map(({ name }) => name)), z.array(z.unknown()))
     .refine(
-      changes => Object.values(changes).flat().length <= MAX_CHANGES_PER_REQUEST,
+      changes => countChanges(changes) <= MAX_CHANGES_PER_REQUEST,
       `Must hold at most ${MAX_CHANGES_PER_REQUEST} changes`,
     )
     .default({}),

@@ -30,13 +30,11 @@ export async function writeRows<Row extends SyncedRow>(
   const upsert = upsertCache.get(collection) ?? buildUpsert(collection);
   upsertCache.set(collection, upsert);
 
-  const recordsById = Object.fromEntries(
-    rows.map(row => [row.id, convertToRecord(collection, upsert.columns, row)]),
-  );
+  const records = rows.map(row => convertToRecord(collection, upsert.columns, row));
   const result = await database.query<WriteResult>({
     name: `write ${collection.name}`,
     text: upsert.text,
-    values: [writer.userId, writer.tokenId, JSON.stringify(recordsById), rows.length],
+    values: [writer.userId, writer.tokenId, JSON.stringify(records), rows.length],
   });
   const [writeResult] = result.rows;
   if (!writeResult) throw createAccountDeletedError();
@@ -60,7 +58,7 @@ function convertToRecord(
   return record;
 }
 
-/** Parameters: $1 userId, $2 tokenId, $3 records by id, $4 their count. */
+/** Parameters: $1 userId, $2 tokenId, $3 the array of records, $4 its length. */
 function buildUpsert(collection: Collection): Upsert {
   const table = getTableName(collection);
   const columns = getColumns(collection);
@@ -70,14 +68,14 @@ function buildUpsert(collection: Collection): Upsert {
     WITH account AS (${LOCK_ACCOUNT_SQL}),
     written AS (
       INSERT INTO ${table} AS stored (user_id, sync_cursor, ${columnNames})
-      SELECT $1, base_cursor + change.ordinality, ${recordValues}
-      FROM account,
-           jsonb_each($3) WITH ORDINALITY change,
-           jsonb_populate_record(NULL::${table}, change.value) record
+      SELECT $1, base_cursor + record.ordinality, ${recordValues}
+      FROM account, jsonb_populate_recordset(NULL::${table}, $3) WITH ORDINALITY record
       ON CONFLICT (user_id, id) DO UPDATE
+      -- "excluded" cannot tell an absent field from null, so the record is merged into "stored".
       SET (sync_cursor, ${columnNames}) = (
         SELECT excluded.sync_cursor, ${recordValues}
-        FROM jsonb_populate_record(stored, $3 -> stored.id::text) record
+        FROM account,
+             jsonb_populate_record(stored, $3 -> (excluded.sync_cursor - base_cursor - 1)::int) record
       )
       WHERE ${collection.replaceCondition ?? "excluded.updated_at > stored.updated_at"}
       RETURNING id, xmax = 0 AS is_inserted
@@ -89,7 +87,9 @@ function buildUpsert(collection: Collection): Upsert {
     FROM account WHERE id = $1
     RETURNING previous_cursor AS "previousCursor",
               latest_sync_cursor AS "latestCursor",
-              ARRAY(SELECT jsonb_object_keys($3) EXCEPT SELECT id::text FROM written) AS "staleIds",
+              CASE WHEN (SELECT count(*) FROM written) = $4 THEN '{}' ELSE ARRAY(
+                SELECT value ->> 'id' FROM jsonb_array_elements($3) EXCEPT SELECT id::text FROM written
+              ) END AS "staleIds",
               (${NOTIFY_OTHER_PHONES_SQL} AND EXISTS (SELECT FROM written))`;
   return { columns, text };
 }
