@@ -30,7 +30,7 @@ export function SignOutDialog({ isVisible, onClose }: SignOutDialogProps): React
           ? `You'd lose ${formatCount(unsyncedCount, "unsynced change")} on this phone. To keep your work, let it sync first.`
           : "Everything is saved to your account. Timers and reminders stop on this phone until you sign in again."
       }
-      confirmLabel={isLosingChanges ? "Sign out anyway" : "Sign out"}
+      confirmLabel={isLosingChanges ? "Sign out anyway" : "Sign out now"}
       isDestructive={isLosingChanges}
       onConfirm={confirmSignOut}
       onCancel={onClose}

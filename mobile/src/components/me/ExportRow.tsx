@@ -9,6 +9,7 @@ import { ListRow } from "../common/ListRow";
 import { Sheet } from "../common/Sheet";
 import { UserMascot } from "../common/UserMascot";
 
+/** The export goes on when its sheet is closed, and a failure opens the sheet again. */
 export function ExportRow(): ReactNode {
   const dispatch = useAppDispatch();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -17,9 +18,9 @@ export function ExportRow(): ReactNode {
     onSuccess: () => setIsSheetVisible(false),
   });
 
-  function openSheet(): void {
+  function closeSheet(): void {
     if (failure) clearFailure();
-    setIsSheetVisible(true);
+    setIsSheetVisible(false);
   }
 
   return (
@@ -29,14 +30,14 @@ export function ExportRow(): ReactNode {
         title="Export my data"
         value={isPending ? "Preparing…" : undefined}
         trailingIcon="chevron-forward"
-        onPress={openSheet}
+        onPress={() => setIsSheetVisible(true)}
       />
       <Sheet
-        isVisible={isSheetVisible}
+        isVisible={isSheetVisible || failure !== null}
         title="Export my data"
         message="Your sessions, tasks, routines, reminders, photos and videos, in one ZIP file. A big album can take a few minutes."
         mascot={<UserMascot mood={isPending ? "focus" : "idle"} />}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={closeSheet}
         footer={
           <Button
             label={isPending ? "Preparing…" : "Export"}

@@ -25,7 +25,12 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
       )}
       <View style={styles.texts}>
         <AppText variant="heading">{user.displayName}</AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.6}>
           {user.authSubject}
         </AppText>
         <SyncStatusLine />
@@ -54,5 +59,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
-  texts: { flex: 1, marginLeft: spacing.xs, marginRight: -spacing.md },
+  // The negative margin uses the empty edge of the button's touch target.
+  texts: { flex: 1, marginLeft: spacing.xs, marginRight: -spacing.page },
 });
