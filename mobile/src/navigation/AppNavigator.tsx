@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { AddMediaProvider } from "../components/album/AddMediaProvider";
 import { useTheme } from "../contexts/ThemeContext";
 import { useAppSelector } from "../hooks/useStore";
 import type { Theme } from "../theme";
@@ -32,7 +33,13 @@ export function AppNavigator(): ReactNode {
 
   return (
     <NavigationContainer theme={createNavigationTheme(theme)} documentTitle={{ enabled: false }}>
-      {isSignedIn ? <RootStack /> : <AuthStack />}
+      {isSignedIn ? (
+        <AddMediaProvider>
+          <RootStack />
+        </AddMediaProvider>
+      ) : (
+        <AuthStack />
+      )}
     </NavigationContainer>
   );
 }

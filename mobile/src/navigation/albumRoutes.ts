@@ -3,4 +3,7 @@ export type AlbumStackParamList = {
 };
 
 /** The full-screen flows, which cover the tab bar. */
-export type AlbumFlowParamList = Record<never, never>;
+export type AlbumFlowParamList = {
+  /** Opens on the entry `id`, and pages through the month of `takenAt`. */
+  AlbumViewer: { id: string; takenAt: string };
+};

@@ -1,3 +1,5 @@
+import { addLevelListeners } from "./albumLevel";
+import { addMediaListeners } from "./mediaSync";
 import { addNotificationListeners } from "./notifications";
 import { addPermissionListeners } from "./permissions";
 import { addPushListeners } from "./push";
@@ -8,11 +10,13 @@ import { addTimerListeners } from "./timer";
 import type { StartListening } from "./types";
 
 export function addListeners(startListening: StartListening): void {
+  addMediaListeners(startListening);
   addQueryListeners(startListening);
   addSyncListeners(startListening);
   addPushListeners(startListening);
   addPermissionListeners(startListening);
   addTimerListeners(startListening);
   addRunListeners(startListening);
+  addLevelListeners(startListening);
   addNotificationListeners(startListening);
 }

@@ -1,0 +1,74 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import { useTheme } from "../../contexts/ThemeContext";
+import { useTaskEntryCount } from "../../hooks/useAlbum";
+import { sizes } from "../../theme";
+import { AppText } from "../common/AppText";
+import { Button } from "../common/Button";
+import { Icon } from "../common/Icon";
+import { SpringPressable } from "../common/SpringPressable";
+import { type MediaTask, useAddMediaFlow } from "./AddMediaContext";
+
+interface AddMediaButtonProps extends MediaTask {
+  /** "link" sits under a task's title. "button" stands alone. */
+  variant?: "link" | "button";
+}
+
+const LABEL = "Add photo/video";
+
+/** Holds no sheet of its own, so every row of a list can render one. */
+export function AddMediaButton({ variant = "link", ...task }: AddMediaButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const flow = useAddMediaFlow();
+  const entryCount = useTaskEntryCount(task.taskId);
+  const isImporting = flow.importingTaskId === task.taskId;
+  const countText = entryCount > 0 ? ` · ${entryCount} added` : "";
+  const accessibilityLabel = `${LABEL}: ${task.taskTitle}${countText}`;
+
+  if (variant === "button") {
+    return (
+      <Button
+        label={LABEL + countText}
+        accessibilityLabel={accessibilityLabel}
+        icon="camera-outline"
+        variant="tonal"
+        isLoading={isImporting}
+        onPress={() => flow.start(task)}
+      />
+    );
+  }
+  return (
+    <SpringPressable
+      aria-label={accessibilityLabel}
+      aria-busy={isImporting}
+      onPress={() => flow.start(task)}
+      style={styles.link}>
+      {isImporting ? (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      ) : (
+        <Icon name="camera-outline" size={17} color="primary" />
+      )}
+      <AppText variant="captionStrong" color="primary" style={styles.label}>
+        {LABEL}
+        <AppText variant="caption" color="textSecondary">
+          {countText}
+        </AppText>
+      </AppText>
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margins keep the touch target from making the row taller than its text needs.
+  link: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    minHeight: sizes.touchTarget,
+    maxWidth: "100%",
+    marginTop: -14,
+    marginBottom: -6,
+  },
+  label: { flexShrink: 1 },
+});
