@@ -33,9 +33,9 @@ export function formatSlotPeriod({ weekday, hour }: Slot): string {
 
 /** Exact up to ten sessions. Above that it never rounds up to "10 in 10". */
 export function describeCompletionRate({ sessionCount, completedCount }: SessionTotals): string {
-  if (sessionCount < 10) return `you finished ${completedCount} of ${sessionCount}`;
+  if (sessionCount < 10) return `you finished ${completedCount}\u00a0of\u00a0${sessionCount}`;
   if (completedCount === sessionCount) return `you finished all ${sessionCount}`;
-  return `you finish ${Math.min(9, Math.round((10 * completedCount) / sessionCount))} in 10`;
+  return `you finish ${Math.min(9, Math.round((10 * completedCount) / sessionCount))}\u00a0in\u00a010`;
 }
 
 export function describeLowSlot(
@@ -63,7 +63,7 @@ export function describeSuggestion(
   }
   const { completedCount } = getHourTotals(history, hour);
   if (completedCount === 0) return "A free moment to get started";
-  return `You finished ${formatCount(completedCount, "session")} at this hour`;
+  return `${formatCount(completedCount, "session")} done at this hour`;
 }
 
 function findRoutineSlots({ highSlots, lowSlots }: Findings): Slot[] {

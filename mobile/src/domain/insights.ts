@@ -9,6 +9,8 @@ export const MAX_REFRESHES_PER_DAY = 3;
 const HIGH_SLOT_COUNT = 3;
 const LOW_SLOT_ABANDON_RATE = 0.5;
 const START_STEP_MINUTES = 5;
+/** Outside these hours a session is suggested only to someone who has focused then before. */
+const DAYTIME_HOUR_RANGE = { min: 7, max: 21 };
 
 export interface SessionTotals {
   sessionCount: number;
@@ -110,6 +112,10 @@ export function getHour(time: LocalTime): number {
   return Number(time.slice(0, 2));
 }
 
+function isDaytime(hour: number): boolean {
+  return hour >= DAYTIME_HOUR_RANGE.min && hour <= DAYTIME_HOUR_RANGE.max;
+}
+
 /** The totals of `hour` over all weekdays. */
 export function getHourTotals({ slots }: SessionHistory, hour: number): SessionTotals {
   return addUpSessionTotals(slots.filter(slot => slot.hour === hour));
@@ -134,6 +140,7 @@ export function suggestSession(
     allDaysMinutes: getHourTotals(history, hour).minutes,
   }))
     .filter(({ hour, minute }) => hour >= getHour(time) && minute < 60)
+    .filter(({ hour, allDaysMinutes }) => allDaysMinutes > 0 || isDaytime(hour))
     .filter(({ hour }) => !findSlot(findings.lowSlots, { weekday, hour }))
     .sort(
       (first, second) =>

@@ -7,6 +7,7 @@ import { authSlice } from "./authSlice";
 import { deviceSlice, readCalendar } from "./deviceSlice";
 import { accountCleared } from "./events";
 import { appearanceValue, interfaceSlice } from "./interfaceSlice";
+import { mediaSlice } from "./mediaSlice";
 import { notificationsSlice } from "./notificationsSlice";
 import { outboxSlice } from "./outboxSlice";
 import { runSlice, runValue } from "./runSlice";
@@ -16,6 +17,7 @@ const reduceSlices = combineSlices(
   authSlice,
   deviceSlice,
   interfaceSlice,
+  mediaSlice,
   notificationsSlice,
   outboxSlice,
   runSlice,
@@ -38,6 +40,7 @@ export function readStoredState({ database, device }: Services): RootState {
       calendar: readCalendar(device, Date.now()),
     },
     interface: { ...interfaceSlice.getInitialState(), appearance: appearanceValue.read(database) },
+    media: mediaSlice.getInitialState(),
     notifications: notificationsSlice.getInitialState(),
     outbox: { ...outboxSlice.getInitialState(), entries: readOutbox(database) },
     run: { ...runSlice.getInitialState(), current: runValue.read(database) },

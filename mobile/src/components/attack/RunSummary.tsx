@@ -8,7 +8,8 @@ import { useLevel } from "../../hooks/useLevel";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { useTask } from "../../hooks/useTasks";
 import { setTaskDone } from "../../store/tasks";
-import { spacing } from "../../theme";
+import { sizes, spacing } from "../../theme";
+import { AddMediaButton } from "../album/AddMediaButton";
 import { AppText } from "../common/AppText";
 import { ButtonRow } from "../common/ButtonRow";
 import { Card } from "../common/Card";
@@ -31,7 +32,7 @@ function TaskCard({ taskId }: { taskId: string | null }): ReactNode {
   if (!task) return null;
 
   return (
-    <Card tone="primary">
+    <Card style={styles.taskCard}>
       <SpringPressable
         role="checkbox"
         aria-label={`Tick off ${task.title}`}
@@ -47,6 +48,7 @@ function TaskCard({ taskId }: { taskId: string | null }): ReactNode {
           </AppText>
         </View>
       </SpringPressable>
+      {task.done && <AddMediaButton variant="button" taskId={task.id} taskTitle={task.title} />}
     </Card>
   );
 }
@@ -92,6 +94,12 @@ export function RunSummary({ run }: { run: Run }): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { alignItems: "center", paddingBottom: spacing.sm },
-  taskRow: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 48 },
+  taskCard: { gap: spacing.sm, paddingVertical: spacing.md },
+  taskRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
   taskTexts: { flex: 1 },
 });

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   highSlot: {
     flexGrow: 1,
     alignItems: "center",
-    paddingHorizontal: 6,
+    paddingHorizontal: 2,
     paddingVertical: spacing.sm,
     borderRadius: radius.field,
   },

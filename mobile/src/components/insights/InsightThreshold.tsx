@@ -34,7 +34,7 @@ export function InsightThreshold({
   return (
     <EmptyState
       title={`Need at least ${MIN_COMPLETED_SESSIONS} sessions for insights`}
-      message={`${completedCount} of ${MIN_COMPLETED_SESSIONS} in the last ${HISTORY_DAY_COUNT} days. Finish ${missingSessions} and Pip can show when you focus best.`}
+      message={`${completedCount} of ${MIN_COMPLETED_SESSIONS} in the last ${HISTORY_DAY_COUNT} days. Just ${missingSessions} to go.`}
       picture={
         <View style={styles.picture}>
           <UserMascot mood="focus" size={140} />

@@ -20,8 +20,9 @@ interface SuggestionCardProps {
   findings: Findings;
 }
 
-/** Under this width, measured in text size, the text needs Pip's room. */
+/** When the window's width divided by the font scale is less, Pip is hidden. */
 const MIN_MASCOT_WIDTH = 280;
+const NARROW_WIDTH = 360;
 
 export function SuggestionCard({ insights, findings }: SuggestionCardProps): ReactNode {
   const navigation = useNavigation();
@@ -49,7 +50,10 @@ export function SuggestionCard({ insights, findings }: SuggestionCardProps): Rea
           </AppText>
         </View>
         {width / fontScale >= MIN_MASCOT_WIDTH && (
-          <UserMascot mood={isAdded ? "celebrate" : idleMood} size={88} />
+          <UserMascot
+            mood={isAdded ? "celebrate" : idleMood}
+            size={width < NARROW_WIDTH ? 64 : 88}
+          />
         )}
       </View>
       {suggestion && (

@@ -80,7 +80,9 @@ export function InsightsScreen({
           tone={aiInsight ? "break" : "muted"}
           title={failure.message}
           message={
-            aiInsight ? "Your earlier insight is still here." : "Pip did the math without the AI."
+            aiInsight
+              ? "Your earlier insight is still here."
+              : "Showing what your phone calculated."
           }
           onDismiss={refresh.cancelRequest}
         />
