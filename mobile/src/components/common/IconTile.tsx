@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useTheme } from "../../contexts/ThemeContext";
 import { radius, tones, type Tone } from "../../theme";
@@ -10,9 +10,14 @@ interface IconTileProps {
   tone?: Tone;
 }
 
+const MIN_SCALED_WINDOW_WIDTH = 220;
+
+/** Decorative. With large text on a narrow phone it renders nothing, so that words still fit. */
 export function IconTile({ icon, tone = "primary" }: IconTileProps): ReactNode {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
 
+  if (width / fontScale < MIN_SCALED_WINDOW_WIDTH) return null;
   return (
     <View style={[styles.tile, { backgroundColor: colors[tones[tone].container] }]}>
       <Icon name={icon} color={tones[tone].content} />

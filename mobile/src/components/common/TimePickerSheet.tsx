@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { Keyboard } from "react-native";
 
 import type { LocalTime } from "../../domain/dates";
 import { formatTime } from "../../domain/format";
@@ -37,6 +38,12 @@ export function TimePickerSheet({
   const [draftTime, setDraftTime] = useState<LocalTime | null>(null);
   const shownTime = draftTime ?? time ?? DEFAULT_TIME;
 
+  function pickShortcut(shortcutTime: LocalTime): void {
+    // A focused input would keep showing its typed digits.
+    Keyboard.dismiss();
+    setDraftTime(shortcutTime);
+  }
+
   function confirmTime(): void {
     onSelect(shownTime);
     onClose();
@@ -66,7 +73,7 @@ export function TimePickerSheet({
             key={shortcutTime}
             label={formatTime(shortcutTime, uses24HourClock)}
             isSelected={shortcutTime === shownTime}
-            onPress={() => setDraftTime(shortcutTime)}
+            onPress={() => pickShortcut(shortcutTime)}
           />
         ))}
       </ChipRow>
