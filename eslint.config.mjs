@@ -26,7 +26,7 @@ const LAYERS = [
 /** Modules that hold only types, which every layer may name. */
 const SHARED_TYPES = {
   "mobile/src/api": ["./generated"],
-  "mobile/src/navigation": ["./routes"],
+  "mobile/src/navigation": ["./routes.ts"],
 };
 
 const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
