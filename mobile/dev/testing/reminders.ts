@@ -1,4 +1,4 @@
-import { MINUTE_MS, toInstant } from "../../src/domain/dates";
+import { HOUR_MS, MINUTE_MS, toInstant } from "../../src/domain/dates";
 import { createDraft, type ReminderDraft } from "../../src/domain/reminders/draft";
 import { requestReconcile } from "../../src/store/notifications";
 import { saveReminder } from "../../src/store/reminders";
@@ -52,18 +52,21 @@ export async function runUntil(instant: string): Promise<void> {
 }
 
 /**
- * Requires fake timers and a closed app. Android starts the app in the background for each
- * delivery, and ends it again; iOS never does.
+ * Requires fake timers and a closed app. A delivery starts the app in the background on Android,
+ * here at most once an hour, as under a battery saver. On iOS it never does.
  */
 export async function stayClosedUntil(phone: TestPhone, endTime: number): Promise<void> {
   const { device, notifications } = phone.services;
+  let earliestStart = Date.now();
   while (device.platform === "android") {
-    const nextFireAt = Math.min(...notifications.scheduled.map(({ fireAt }) => fireAt));
+    const fireTimes = notifications.scheduled.map(({ fireAt }) => fireAt);
+    const nextFireAt = Math.min(...fireTimes.filter(fireAt => fireAt >= earliestStart));
     if (nextFireAt > endTime) break;
     await jest.advanceTimersByTimeAsync(nextFireAt - Date.now());
     phone.relaunchApp();
     await flushWork();
     phone.terminateApp();
+    earliestStart = nextFireAt + HOUR_MS;
   }
   await jest.advanceTimersByTimeAsync(endTime - Date.now());
 }

@@ -93,6 +93,8 @@ export function reconcileNotifications(signal: AbortSignal): AppThunk<Promise<vo
       return;
     }
 
+    // Until this attempt has planned, ticks request no other: a failure is retried with backoff.
+    dispatch(planValidityChanged(null));
     const system = await readSystemState(services);
     throwIfAborted(signal);
 

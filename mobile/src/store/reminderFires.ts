@@ -7,6 +7,7 @@ import {
   advanceFires,
   type FireCheckpoint,
   getBackfillStart,
+  getScheduleKey,
   MAX_ZONE_DIFFERENCE_MS,
 } from "../domain/reminders/advanceFires";
 import { confirmFire, snoozeFire } from "../domain/reminders/fires";
@@ -36,10 +37,14 @@ export function recordFires(options: RecordOptions): AppThunk<RecordedFires> {
   return (dispatch, getState, { services: { database, device } }) => {
     const { now, geofenceEvents } = options;
     const { timeZone } = getState().device.calendar;
-    const nextCheckpoint = { checkedAt: now, timeZone };
-    const checkpoint = checkpointValue.read(database) ?? nextCheckpoint;
-
     const reminders = readReminders(database);
+    const nextCheckpoint = {
+      checkedAt: now,
+      timeZone,
+      scheduleKeys: reminders.map(getScheduleKey),
+    };
+    const checkpoint = checkpointValue.read(database) ?? { ...nextCheckpoint, scheduleKeys: [] };
+
     const fires = readRelevantFires(
       database,
       getBackfillStart(checkpoint, now) - MAX_ZONE_DIFFERENCE_MS,

@@ -1,26 +1,27 @@
+import { Ionicons } from "@react-native-vector-icons/ionicons";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useTheme } from "../../contexts/ThemeContext";
 import {
   type Camera,
   convertMetersToDp,
   type Coordinates,
   getOffsetOf,
 } from "../../domain/mapCamera";
-import { Icon } from "../common/Icon";
+import type { Theme } from "../../theme";
 
 interface PinMarkerProps {
   camera: Camera;
   pin: Coordinates;
   radiusM: number;
+  /** Those of the theme that matches what lies under the marker. */
+  colors: Theme["colors"];
 }
 
 const PIN_SIZE = 38;
 
 /** The pin and its circle, drawn to scale. The parent's center is the camera's. */
-export function PinMarker({ camera, pin, radiusM }: PinMarkerProps): ReactNode {
-  const { colors } = useTheme();
+export function PinMarker({ camera, pin, radiusM, colors }: PinMarkerProps): ReactNode {
   const { x, y } = getOffsetOf(camera, pin);
   const radius = convertMetersToDp(radiusM, pin.lat, camera.zoom);
   const circleStyle = {
@@ -39,7 +40,7 @@ export function PinMarker({ camera, pin, radiusM }: PinMarkerProps): ReactNode {
         style={[styles.outline, circleStyle, { borderColor: colors.primary }]}
       />
       <View style={styles.pin}>
-        <Icon name="location" size={PIN_SIZE} color="primary" />
+        <Ionicons aria-hidden name="location" size={PIN_SIZE} color={colors.primary} />
       </View>
     </View>
   );

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   tile: { position: "absolute" },
   verticalLine: { position: "absolute", width: 1, height: "100%" },
   horizontalLine: { position: "absolute", width: "100%", height: 1 },
-  dimmed: { opacity: 0.3 },
+  dimmed: { opacity: 0.8 },
 });

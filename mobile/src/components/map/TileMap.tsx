@@ -15,7 +15,7 @@ import {
   zoomCamera,
 } from "../../domain/mapCamera";
 import { useAppSelector } from "../../hooks/useStore";
-import { radius, spacing } from "../../theme";
+import { lightTheme, radius, spacing } from "../../theme";
 import { AppText } from "../common/AppText";
 import { IconButton } from "../common/IconButton";
 import { PinMarker } from "./PinMarker";
@@ -51,6 +51,8 @@ export function TileMap({
   const [viewport, setViewport] = useState<Size>({ width: 0, height: MAP_HEIGHT });
   const [hasLastTileLoaded, setHasLastTileLoaded] = useState(true);
   const hasTiles = mapTiles !== null && hasLastTileLoaded;
+  // Tiles are light in both themes.
+  const markerColors = hasTiles ? lightTheme.colors : colors;
 
   function getOffset(x: number, y: number): Offset {
     return { x: x - viewport.width / 2, y: y - viewport.height / 2 };
@@ -96,7 +98,7 @@ export function TileMap({
               urlTemplate={mapTiles?.urlTemplate}
               onTileSettled={setHasLastTileLoaded}
             />
-            {pin && <PinMarker camera={camera} pin={pin} radiusM={radiusM} />}
+            {pin && <PinMarker camera={camera} pin={pin} radiusM={radiusM} colors={markerColors} />}
           </View>
         </View>
       </GestureDetector>
@@ -119,7 +121,7 @@ export function TileMap({
       <View style={styles.action}>{action}</View>
       <View style={[styles.caption, { backgroundColor: colors.surface }]}>
         <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {hasTiles ? mapTiles.attribution : "No map right now. Your location still works."}
+          {hasTiles ? mapTiles.attribution : "Map unavailable"}
         </AppText>
       </View>
     </View>

@@ -34,12 +34,12 @@ export function FireHistory({ reminderId }: { reminderId: string }): ReactNode {
             <ListRow
               key={fire.id}
               icon="ellipse-outline"
-              title={formatFire(fire, calendar)}
-              subtitle="No answer"
+              title="No answer"
+              subtitle={`Asked ${firedTime}`}
               trailing={
                 <Chip
-                  label="Done"
-                  accessibilityLabel={`Done: asked ${firedTime}`}
+                  label="Mark done"
+                  accessibilityLabel={`Mark done: asked ${firedTime}`}
                   onPress={() => confirmFire(fire)}
                 />
               }

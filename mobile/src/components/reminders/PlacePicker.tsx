@@ -91,6 +91,7 @@ export function PlacePicker({
 
   return (
     <>
+      <FieldError message={error} />
       <Card style={styles.card}>
         <TileMap
           camera={camera}
@@ -105,11 +106,6 @@ export function PlacePicker({
             <AppText variant="caption" color="textSecondary" style={styles.hint}>
               Tap the map to drop a pin, or use your location.
             </AppText>
-          )}
-          {!!error && (
-            <View style={styles.hint}>
-              <FieldError message={error} />
-            </View>
           )}
           <View style={styles.radiusRow}>
             <AppText variant="rowTitle">Radius</AppText>

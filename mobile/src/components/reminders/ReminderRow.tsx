@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { getLocalDate } from "../../domain/dates";
 import { formatDayAndTime, formatFire, formatSchedule } from "../../domain/reminders/labels";
+import { getScheduleStart } from "../../domain/reminders/occurrences";
 import { useCalendar } from "../../hooks/useCalendar";
 import { usePermission } from "../../hooks/usePermission";
 import { useReminderActions } from "../../hooks/useReminderActions";
@@ -27,27 +28,26 @@ interface Status {
 }
 
 const ICON_COLUMN_WIDTH = 44 + spacing.md;
-/** From here on the text needs the icon's width. */
-const LARGE_FONT_SCALE = 1.5;
+/** Below this width, in dp at the user's font scale, the text needs the icon's room. */
+const MIN_WIDTH_FOR_ICON = 340;
 
 /** What happened today answers "did I do it?", so it outranks the next time. */
 function getStatus(item: ReminderItem, calendar: Calendar): Status | null {
   const { reminder, latestFire, nextOccurrence } = item;
-  const hasFiredToday =
-    latestFire &&
-    getLocalDate(Date.parse(latestFire.firedAt), calendar.timeZone) === calendar.today;
-  const hasNextTime = reminder.enabled && nextOccurrence;
+  const nextStatus: Status | null =
+    reminder.enabled && nextOccurrence
+      ? {
+          text: `Next: ${formatDayAndTime(nextOccurrence.dueAt, calendar)}`,
+          color: "textSecondary",
+        }
+      : null;
+  if (!latestFire || latestFire.state === "pending") return nextStatus;
 
-  if (latestFire?.state === "confirmed" && (hasFiredToday || !hasNextTime)) {
-    return { text: formatFire(latestFire, calendar), color: "primary" };
-  }
-  if (hasNextTime) {
-    return {
-      text: `Next ${formatDayAndTime(nextOccurrence.dueAt, calendar)}`,
-      color: "textSecondary",
-    };
-  }
-  return latestFire && { text: formatFire(latestFire, calendar), color: "textSecondary" };
+  const firedAt = Date.parse(latestFire.firedAt);
+  const isToday = getLocalDate(firedAt, calendar.timeZone) === calendar.today;
+  if (nextStatus && (!isToday || firedAt < getScheduleStart(reminder))) return nextStatus;
+  const color = latestFire.state === "confirmed" ? "primary" : "breakText";
+  return { text: formatFire(latestFire, calendar), color };
 }
 
 export function ReminderRow({ item, onPress, onToggle }: ReminderRowProps): ReactNode {
@@ -55,7 +55,8 @@ export function ReminderRow({ item, onPress, onToggle }: ReminderRowProps): Reac
   const calendar = useCalendar();
   const location = usePermission("locationAlways");
   const { removeReminder } = useReminderActions();
-  const hasIcon = useWindowDimensions().fontScale < LARGE_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
 
   const isPlace = reminder.trigger === "place";
   const needsPermission = isPlace && !!location.status && location.status !== "granted";

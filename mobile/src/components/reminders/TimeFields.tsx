@@ -17,7 +17,7 @@ import { WeekdayPicker } from "../common/WeekdayPicker";
 import type { ReminderForm } from "./useReminderForm";
 
 const RECURRENCES = [
-  { value: "weekdays", label: "Every week" },
+  { value: "weekdays", label: "Repeating" },
   { value: "date", label: "Once" },
 ] as const;
 
@@ -43,6 +43,7 @@ export function TimeFields({ form }: { form: ReminderForm }): ReactNode {
           </AppText>
         </View>
       </SpringPressable>
+      <FieldError message={errors.weekdays?.message ?? errors.date?.message} />
       <SegmentedControl
         label="How often"
         options={RECURRENCES}
@@ -61,7 +62,6 @@ export function TimeFields({ form }: { form: ReminderForm }): ReactNode {
           onPress={() => setOpenPicker("date")}
         />
       )}
-      <FieldError message={errors.weekdays?.message ?? errors.date?.message} />
       <TimePickerSheet
         isVisible={openPicker === "time"}
         time={draft.time}

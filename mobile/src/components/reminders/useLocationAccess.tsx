@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from "react";
 import { useServices } from "../../contexts/ServicesContext";
 import { usePermission } from "../../hooks/usePermission";
 import { Button } from "../common/Button";
+import { Notice } from "../common/Notice";
 import { Sheet } from "../common/Sheet";
 import { UserMascot } from "../common/UserMascot";
 
@@ -16,8 +17,7 @@ interface LocationAccess {
 /** Google Play requires this before the prompt, with the words about the app being closed. */
 const DISCLOSURE =
   "Focus Routine uses your location to remind you when you arrive at or leave a place, even when " +
-  "the app is closed or not in use. Your phone does the checking: your account stores only your " +
-  "pins and the times they went off.";
+  "the app is closed or not in use.";
 
 const ALWAYS_OPTION_NAMES = { android: "Allow all the time", ios: "Change to Always Allow" };
 
@@ -83,8 +83,16 @@ export function useLocationAccess(): LocationAccess {
             />
             <Button label="Not now" variant="plain" onPress={() => setIsVisible(false)} />
           </>
-        }
-      />
+        }>
+        {step === "disclosure" && (
+          <Notice
+            icon="lock-closed"
+            tone="primary"
+            title="Your phone does the checking"
+            message="Your account keeps only your pins and the times they went off."
+          />
+        )}
+      </Sheet>
     ),
   };
 }

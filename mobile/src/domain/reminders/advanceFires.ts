@@ -1,7 +1,7 @@
 import type { ReminderFire } from "../../api/generated";
 import { getTimestamp, HOUR_MS, SECOND_MS, toInstant } from "../dates";
 import { expireFireIfDue } from "./fires";
-import { createFire, listOccurrences } from "./occurrences";
+import { createFire, getScheduleStart, type Interval, listOccurrences } from "./occurrences";
 import { type Fire, isTimeReminder, type Reminder, type TimeReminder } from "./types";
 
 /** The longest life of a fire without a snooze: 6 intervals of 60 minutes. */
@@ -16,6 +16,8 @@ const SCHEDULING_DELAY_MS = 5 * SECOND_MS;
 export interface FireCheckpoint {
   checkedAt: number;
   timeZone: string;
+  /** The schedules that it knew. Their earlier fires are never created again. */
+  scheduleKeys: string[];
 }
 
 export interface FireState {
@@ -29,26 +31,44 @@ export interface FireState {
   now: number;
 }
 
-/** Reaches back past the checkpoint, for a reminder that a sync delivers in mid-fire. */
+export function getScheduleKey(reminder: Reminder): string {
+  return `${reminder.id}/${getScheduleStart(reminder)}`;
+}
+
+/** The earliest time for which `advanceFires` can create a fire. */
 export function getBackfillStart(checkpoint: FireCheckpoint, now: number): number {
   const start = Math.min(checkpoint.checkedAt, now - MAX_FIRE_DURATION_MS);
   return Math.max(start, now - MAX_BACKFILL_MS);
 }
 
+/** Reaches back past the checkpoint for a new schedule, which a sync can deliver in mid-fire. */
+function getUncheckedInterval(reminder: Reminder, { checkpoint, now }: FireState): Interval {
+  const backfillStart = getBackfillStart(checkpoint, now);
+  const isKnown = checkpoint.scheduleKeys.includes(getScheduleKey(reminder));
+  return {
+    after: isKnown ? Math.max(backfillStart, checkpoint.checkedAt) : backfillStart,
+    until: now,
+  };
+}
+
 function listDueFires(reminder: TimeReminder, state: FireState, timeZone: string): Fire[] {
-  const interval = { after: getBackfillStart(state.checkpoint, state.now), until: state.now };
-  return listOccurrences(reminder, interval, timeZone).map(({ fireId, dueAt }) =>
-    createFire(fireId, reminder.id, dueAt),
+  return listOccurrences(reminder, getUncheckedInterval(reminder, state), timeZone).map(
+    ({ fireId, dueAt }) => createFire(fireId, reminder.id, dueAt),
   );
 }
 
-/** A move east puts an occurrence that was still to come in the past. It fires at once. */
+/** A move east puts occurrences in the past. One that was still to come fires at once. */
 function listSkippedFires(reminder: TimeReminder, state: FireState): Fire[] {
   const { checkpoint, now, timeZone } = state;
-  const interval = { after: now, until: now + MAX_ZONE_DIFFERENCE_MS };
+  const interval = {
+    ...getUncheckedInterval(reminder, state),
+    until: now + MAX_ZONE_DIFFERENCE_MS,
+  };
   return listOccurrences(reminder, interval, checkpoint.timeZone)
     .filter(({ date }) => getTimestamp(date, reminder.time, timeZone) <= now)
-    .map(({ fireId }) => createFire(fireId, reminder.id, now + SCHEDULING_DELAY_MS));
+    .map(({ fireId, dueAt }) =>
+      createFire(fireId, reminder.id, dueAt > now ? now + SCHEDULING_DELAY_MS : dueAt),
+    );
 }
 
 /** In order of precedence, since one id can appear once per zone. */

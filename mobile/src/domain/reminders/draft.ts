@@ -84,14 +84,14 @@ function getSchedule(draft: ReminderDraft): Schedule {
   };
 }
 
-function getScheduleKey(schedule: Partial<Schedule>): string {
+function serializeSchedule(schedule: Partial<Schedule>): string {
   const { time, weekdays, date, lat, lng, radiusM, direction } = schedule;
   return [time, [...(weekdays ?? [])].sort(), date, lat, lng, radiusM, direction].join("/");
 }
 
 export function isRescheduled(draft: ReminderDraft, previous: Reminder | null): boolean {
   if (!previous) return true;
-  return getScheduleKey(getSchedule(draft)) !== getScheduleKey(previous);
+  return serializeSchedule(getSchedule(draft)) !== serializeSchedule(previous);
 }
 
 /** True for a single date whose time is not in the future. */

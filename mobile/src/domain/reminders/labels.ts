@@ -41,11 +41,11 @@ export function formatSchedule(reminder: Reminder, { uses24HourClock }: TimeSett
   return parts.join(" · ");
 }
 
-/** "Done today at 9:32", or "Asked yesterday at 9:30" while it has no answer. */
+/** "Done today at 9:32", or "No answer yesterday at 9:30". */
 export function formatFire(fire: Fire, settings: LabelSettings): string {
   return fire.state === "confirmed"
     ? `Done ${formatDayAndTime(Date.parse(fire.confirmedAt ?? fire.firedAt), settings)}`
-    : `Asked ${formatDayAndTime(Date.parse(fire.firedAt), settings)}`;
+    : `No answer ${formatDayAndTime(Date.parse(fire.firedAt), settings)}`;
 }
 
 /** "9:30 · asking again in 4 min". */

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 
 import { Button } from "../../components/common/Button";
@@ -43,16 +43,18 @@ export function ReminderEditorScreen({
   const { requestAccess, accessSheet } = useLocationAccess();
   const { removeReminder } = useReminderActions();
   const showSaveFeedback = useSaveFeedback();
+  // The buttons stay pressable while the screen slides away.
+  const isClosing = useRef(false);
   const { trigger } = form.draft;
   const isOverPlaceLimit = trigger === "place" && isPlaceLimitReached;
 
   function closeEditor(): void {
+    isClosing.current = true;
     allowRemoval();
     navigation.goBack();
   }
 
   async function saveDraft(draft: ReminderDraft): Promise<void> {
-    Keyboard.dismiss();
     // Other edits leave the switch alone, since the reminder may be at work on another phone.
     const needsAccess = draft.trigger === "place" && isRescheduled(draft, reminder);
     const isDisabled = needsAccess && !(await requestAccess());
@@ -60,6 +62,13 @@ export function ReminderEditorScreen({
     if (!savedReminder) return;
     showSaveFeedback(savedReminder);
     closeEditor();
+  }
+
+  function submitForm(): void {
+    if (isClosing.current) return;
+    // The keyboard would cover the schedule's errors. A title error focuses its field again.
+    Keyboard.dismiss();
+    void form.handleSubmit(saveDraft)();
   }
 
   const deleteButton = reminder && (
@@ -84,14 +93,14 @@ export function ReminderEditorScreen({
           label="Save"
           isDisabled={isOverPlaceLimit}
           isLoading={isSubmitting}
-          onPress={() => void form.handleSubmit(saveDraft)()}
+          onPress={submitForm}
         />
       }>
       <FormTextField
         control={form.control}
         name="title"
         label="Remind me to"
-        placeholder={trigger === "time" ? "Take medication" : "Keys, wallet, badge"}
+        placeholder={trigger === "time" ? "e.g. take medication" : "e.g. grab my keys"}
         autoFocus={!reminderId}
         returnKeyType="done"
       />
