@@ -18,7 +18,7 @@ import { buildTask, createTitleSchema, type PlanTask } from "./tasks";
 export const MAX_STEP_COUNT = 12;
 export const STEP_MINUTES_RANGE = { min: 1, max: 120 };
 const MAX_EARLIER_VERSION_COUNT = 60;
-export const CONSISTENCY_WINDOW = 7;
+const CONSISTENCY_WINDOW = 7;
 
 export type PlanRoutine = Omit<Routine, "updatedAt">;
 

@@ -43,18 +43,20 @@ function DraftTaskRow({ control, index, label, onRemove }: DraftTaskRowProps): R
           value={field.value}
           onChangeText={field.onChange}
         />
-        <IconButton
-          icon="pencil-outline"
-          label={`Edit ${name}`}
-          variant="plain"
-          onPress={() => input.current?.focus()}
-        />
-        <IconButton
-          icon="trash-outline"
-          label={`Delete ${name}`}
-          variant="plain"
-          onPress={() => onRemove(field.value)}
-        />
+        <View style={styles.buttons}>
+          <IconButton
+            icon="pencil-outline"
+            label={`Edit ${name}`}
+            variant="plain"
+            onPress={() => input.current?.focus()}
+          />
+          <IconButton
+            icon="trash-outline"
+            label={`Delete ${name}`}
+            variant="plain"
+            onPress={() => onRemove(field.value)}
+          />
+        </View>
       </View>
       <FieldError message={fieldState.error?.message} />
     </View>
@@ -115,7 +117,6 @@ export function GoalDraftWeeks({ control, weekCount }: GoalDraftWeeksProps): Rea
 
   return (
     <>
-      {Array.from({ length: weekCount }, (_, weekIndex) => renderWeek(weekIndex))}
       <RowGroup>
         <ListRow
           title="Start next week"
@@ -128,6 +129,7 @@ export function GoalDraftWeeks({ control, weekCount }: GoalDraftWeeksProps): Rea
           }
         />
       </RowGroup>
+      {Array.from({ length: weekCount }, (_, weekIndex) => renderWeek(weekIndex))}
     </>
   );
 }
@@ -135,5 +137,6 @@ export function GoalDraftWeeks({ control, weekCount }: GoalDraftWeeksProps): Rea
 const styles = StyleSheet.create({
   task: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   invalidTask: { paddingBottom: spacing.md },
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  buttons: { flexDirection: "row", marginLeft: "auto" },
 });

@@ -88,7 +88,12 @@ export function CalendarView({ selectedDate, onSelect }: CalendarViewProps): Rea
         trailing={
           isAwayFromToday && (
             <View style={styles.todayButton}>
-              <Chip label="Today" accessibilityLabel="Back to today" onPress={showToday} />
+              <Chip
+                label="Today"
+                icon="arrow-undo"
+                accessibilityLabel="Back to today"
+                onPress={showToday}
+              />
             </View>
           )
         }

@@ -1,18 +1,24 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { sizes, spacing } from "../../theme";
+import { sizes, spacing, typography } from "../../theme";
 import { AppText } from "../common/AppText";
 import { AppTextInput, type AppTextInputProps } from "../common/AppTextInput";
 
 interface EditableTextProps extends AppTextInputProps {
   value: string;
+  onChangeText(text: string): void;
 }
 
+/** In a wrapping row, the controls move to the next line before the text gets narrower. */
+const MIN_WIDTH = 100;
+
 /** A row title that is typed in place, and wraps onto as many lines as it needs. */
-export function EditableText({ value, ...inputProps }: EditableTextProps): ReactNode {
+export function EditableText({ value, onChangeText, ...inputProps }: EditableTextProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { flexBasis: MIN_WIDTH * fontScale }]}>
       {/* This copy gives the row its height in the same frame as each keystroke. */}
       <AppText aria-hidden variant="rowTitle" style={[styles.text, styles.sizer]}>
         {value || inputProps.placeholder}
@@ -20,6 +26,7 @@ export function EditableText({ value, ...inputProps }: EditableTextProps): React
       <AppTextInput
         {...inputProps}
         value={value}
+        onChangeText={text => onChangeText(text.replace(/\n/g, " "))}
         variant="rowTitle"
         multiline
         scrollEnabled={false}
@@ -32,8 +39,8 @@ export function EditableText({ value, ...inputProps }: EditableTextProps): React
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, minHeight: sizes.touchTarget },
-  text: { paddingVertical: spacing.lg, lineHeight: 22 },
+  container: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget },
+  text: { paddingVertical: spacing.lg, lineHeight: typography.rowTitle.lineHeight },
   sizer: { opacity: 0 },
   input: { position: "absolute", inset: 0, overflow: "hidden", textAlignVertical: "top" },
 });

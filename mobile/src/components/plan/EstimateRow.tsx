@@ -35,6 +35,7 @@ export function EstimateRow({ minutes, onChange }: EstimateRowProps): ReactNode 
     <>
       <ValueRow
         label="Takes about"
+        icon="hourglass-outline"
         value={minutes === null ? null : formatDuration(minutes)}
         placeholder="Not sure"
         onPress={openSheet}

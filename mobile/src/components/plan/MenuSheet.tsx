@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing, type Tone } from "../../theme";
@@ -25,8 +25,16 @@ interface MenuSheetProps {
 }
 
 export function MenuSheet({ options, ...sheetProps }: MenuSheetProps): ReactNode {
+  const chosenAction = useRef<(() => void) | null>(null);
+
+  // While the sheet is presented, a field on the next screen cannot take the keyboard.
+  function runChosenAction(): void {
+    chosenAction.current?.();
+    chosenAction.current = null;
+  }
+
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} onDismissed={runChosenAction}>
       <View style={styles.options}>
         {options
           .filter(option => option !== false)
@@ -39,8 +47,8 @@ export function MenuSheet({ options, ...sheetProps }: MenuSheetProps): ReactNode
               accessibilityLabel={title}
               {...(subtitle ? { leading: <IconTile icon={icon} tone={tone} /> } : { icon })}
               onPress={() => {
+                chosenAction.current = onPress;
                 sheetProps.onClose();
-                onPress();
               }}
             />
           ))}

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { PlanTask } from "../../domain/tasks";
-import { spacing, type ColorName } from "../../theme";
+import { sizes, spacing, type ColorName } from "../../theme";
+import { AddMediaButton } from "../album/AddMediaButton";
 import { AppText } from "../common/AppText";
 import { CheckCircle } from "../common/CheckCircle";
 import { SpringPressable } from "../common/SpringPressable";
@@ -13,7 +14,7 @@ interface TaskCheckboxProps {
   caption: string;
   captionColor?: ColorName;
   titleLineCount?: number;
-  /** A control under the title. */
+  /** A control under the caption. A done task shows "Add photo/video" there. */
   action?: ReactNode;
   onPress(): void;
   onLongPress?(): void;
@@ -43,8 +44,10 @@ export function TaskCheckbox({
         pressedScale={0.985}
         onPress={onPress}
         onLongPress={onLongPress}
-        style={styles.checkbox}>
-        <CheckCircle isChecked={task.done} />
+        style={[styles.checkbox, task.done && styles.doneCheckbox]}>
+        <View style={task.done && styles.doneCircle}>
+          <CheckCircle isChecked={task.done} />
+        </View>
         <View style={styles.texts}>
           <AppText
             variant="rowTitle"
@@ -60,7 +63,13 @@ export function TaskCheckbox({
           )}
         </View>
       </SpringPressable>
-      {!!action && <View style={styles.action}>{action}</View>}
+      {task.done ? (
+        <View style={styles.mediaButton}>
+          <AddMediaButton taskId={task.id} taskTitle={task.title} />
+        </View>
+      ) : (
+        !!action && <View style={styles.action}>{action}</View>
+      )}
     </View>
   );
 }
@@ -71,15 +80,24 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    minHeight: 61,
-    paddingVertical: 10,
+    minHeight: 66,
+    paddingVertical: spacing.md,
+  },
+  // The link takes the caption's line, so a toggle moves neither the circle nor the rows below.
+  doneCheckbox: { minHeight: sizes.touchTarget, paddingBottom: 14 },
+  doneCircle: { top: 10, marginVertical: -3 },
+  mediaButton: {
+    alignItems: "flex-start",
+    marginLeft: TEXT_INSET,
+    marginTop: -spacing.sm,
+    marginBottom: -2,
   },
   texts: { flex: 1 },
   doneTitle: { textDecorationLine: "line-through" },
   action: {
     alignItems: "flex-start",
     marginLeft: TEXT_INSET,
-    marginTop: -spacing.md,
+    marginTop: -14,
     marginBottom: spacing.xs,
   },
 });

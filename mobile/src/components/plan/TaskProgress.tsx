@@ -5,6 +5,7 @@ import type { TaskItem } from "../../domain/tasks";
 import { spacing, type ColorName } from "../../theme";
 import { AppText } from "../common/AppText";
 import { ProgressBar } from "../common/ProgressBar";
+import { useScaledWindowWidth } from "../common/useScaledWindowWidth";
 
 interface TaskProgressProps {
   /** The accessible name of the bar. */
@@ -13,8 +14,11 @@ interface TaskProgressProps {
   color?: ColorName;
 }
 
+const MAX_BAR_WIDTH = 64;
+
 /** "1 of 4" with a short bar, for the end of a section header. */
 export function TaskProgress({ label, items, color }: TaskProgressProps): ReactNode {
+  const barWidth = Math.min(MAX_BAR_WIDTH, useScaledWindowWidth() / 6);
   if (items.length === 0) return null;
   const doneCount = items.filter(item => item.task.done).length;
 
@@ -27,7 +31,7 @@ export function TaskProgress({ label, items, color }: TaskProgressProps): ReactN
         label={label}
         progress={doneCount / items.length}
         color={color}
-        style={styles.bar}
+        style={{ width: barWidth }}
       />
     </View>
   );
@@ -35,5 +39,4 @@ export function TaskProgress({ label, items, color }: TaskProgressProps): ReactN
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  bar: { width: 64 },
 });

@@ -4,17 +4,19 @@ import { Keyboard } from "react-native";
 import type { LocalTime } from "../../domain/dates";
 import { formatTime } from "../../domain/format";
 import { useCalendar } from "../../hooks/useCalendar";
+import type { IconName } from "../common/Icon";
 import { TimePickerSheet } from "../common/TimePickerSheet";
 import { ValueRow } from "./ValueRow";
 
 interface TimeRowProps {
   label: string;
+  icon?: IconName;
   time: LocalTime | null;
   onChange(time: LocalTime | null): void;
 }
 
 /** An optional time of day, for a `RowGroup`. */
-export function TimeRow({ label, time, onChange }: TimeRowProps): ReactNode {
+export function TimeRow({ label, icon, time, onChange }: TimeRowProps): ReactNode {
   const { uses24HourClock } = useCalendar();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
@@ -27,6 +29,7 @@ export function TimeRow({ label, time, onChange }: TimeRowProps): ReactNode {
     <>
       <ValueRow
         label={label}
+        icon={icon}
         value={time && formatTime(time, uses24HourClock)}
         placeholder="Any time"
         onPress={openPicker}

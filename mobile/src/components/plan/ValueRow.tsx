@@ -3,10 +3,12 @@ import { StyleSheet } from "react-native";
 
 import { sizes, spacing } from "../../theme";
 import { AppText } from "../common/AppText";
+import { Icon, type IconName } from "../common/Icon";
 import { SpringPressable } from "../common/SpringPressable";
 
 interface ValueRowProps {
   label: string;
+  icon?: IconName;
   value: string | null;
   /** Shown while `value` is null. */
   placeholder?: string;
@@ -14,14 +16,17 @@ interface ValueRowProps {
 }
 
 /** A form row that opens a picker. */
-export function ValueRow({ label, value, placeholder, onPress }: ValueRowProps): ReactNode {
+export function ValueRow({ label, icon, value, placeholder, onPress }: ValueRowProps): ReactNode {
   return (
     <SpringPressable
       aria-label={`${label}, ${value ?? placeholder}`}
       pressedScale={0.985}
       onPress={onPress}
       style={styles.row}>
-      <AppText variant="rowTitle">{label}</AppText>
+      {icon && <Icon name={icon} color="textSecondary" />}
+      <AppText variant="rowTitle" style={styles.label}>
+        {label}
+      </AppText>
       <AppText variant={value ? "button" : "body"} color={value ? "primary" : "textSecondary"}>
         {value ?? placeholder}
       </AppText>
@@ -35,10 +40,10 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     alignContent: "center",
-    justifyContent: "space-between",
     columnGap: spacing.md,
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  label: { flexGrow: 1 },
 });

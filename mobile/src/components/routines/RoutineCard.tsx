@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../contexts/ThemeContext";
-import { CONSISTENCY_WINDOW, toRoutineDraft } from "../../domain/routines";
+import { toRoutineDraft } from "../../domain/routines";
 import { useCalendar } from "../../hooks/useCalendar";
 import type { RoutineSummary } from "../../hooks/useRoutines";
 import { radius, spacing } from "../../theme";
@@ -41,17 +41,21 @@ export function RoutineCard({ routine, consistency, onPress }: RoutineCardProps)
       </View>
       <View style={styles.consistency}>
         {/* The dots fill from the left, so that they show a count and never a broken streak. */}
-        <View style={styles.dots}>
-          {Array.from({ length: CONSISTENCY_WINDOW }, (_, index) => (
-            <View
-              key={index}
-              style={[
-                styles.dot,
-                { backgroundColor: index < consistency.doneCount ? colors.accent : colors.divider },
-              ]}
-            />
-          ))}
-        </View>
+        {consistency.doneCount > 0 && (
+          <View style={styles.dots}>
+            {Array.from({ length: consistency.totalCount }, (_, index) => (
+              <View
+                key={index}
+                style={[
+                  styles.dot,
+                  {
+                    backgroundColor: index < consistency.doneCount ? colors.accent : colors.divider,
+                  },
+                ]}
+              />
+            ))}
+          </View>
+        )}
         <AppText
           variant="captionStrong"
           color={consistency.doneCount > 0 ? "primary" : "textSecondary"}>

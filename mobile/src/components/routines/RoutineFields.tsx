@@ -33,7 +33,13 @@ export function RoutineFields({ form, canPause }: RoutineFieldsProps): ReactNode
 
   return (
     <>
-      <FormTextField control={control} name="title" label="Name" returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="title"
+        label="Name"
+        placeholder="Leaving the house"
+        returnKeyType="done"
+      />
       <Card style={styles.schedule}>
         <TimeRow label="Starts at" time={startTime.value} onChange={startTime.onChange} />
         <View style={styles.weekdays}>

@@ -16,7 +16,7 @@ import { MinutesPicker } from "../plan/MinutesPicker";
 import { type StepDrag, StepRow } from "./StepRow";
 
 const DEFAULT_STEP_MINUTES = 5;
-const PRESET_MINUTES = [1, 5, 10, 25];
+const PRESET_MINUTES = [1, 5, 15];
 
 export function StepList({ form }: { form: UseFormReturn<RoutineDraft> }): ReactNode {
   const { control, setValue } = form;

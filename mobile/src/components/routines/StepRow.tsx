@@ -108,8 +108,8 @@ export function StepRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingRight: spacing.lg },
-  minutes: { marginLeft: spacing.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingRight: spacing.lg },
+  minutes: { marginLeft: "auto", paddingLeft: spacing.sm },
   error: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   divider: { marginHorizontal: spacing.lg },
 });

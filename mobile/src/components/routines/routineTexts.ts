@@ -7,7 +7,7 @@ import {
 } from "../../domain/routines";
 
 const STEP_COUNT_COMMENTS = [
-  "What would you like to repeat?",
+  "Let's build a routine",
   "One step is enough to begin",
   "Two steps, nice and light",
   "Three steps is a good start",
@@ -37,8 +37,7 @@ export function getEditorComment(
   const title =
     STEP_COUNT_COMMENTS[steps.length] ??
     (steps.length < LONG_ROUTINE_STEP_COUNT ? "That looks doable" : "That's a full routine");
-  if (steps.length === 0)
-    return { title, message: "Steps are optional, and small ones work best." };
+  if (steps.length === 0) return { title, message: "Steps are optional." };
   if (!startTime)
     return { title, message: `It would take ${formatDuration(sumStepMinutes(steps))}.` };
   const finishTime = formatTime(getFinishTime(startTime, steps), uses24HourClock);

@@ -89,7 +89,7 @@ export function RoutineEditorScreen({
       header={
         <StackHeader
           title={routineId ? "Edit routine" : "New routine"}
-          subtitle={routineId && "Changes apply from today on"}
+          subtitle={routineId && "From today on"}
           leadingButton="close"
           action={deleteButton}
         />

@@ -22,7 +22,7 @@ export function RoutinesScreen({
       <Screen header={header}>
         <EmptyState
           title="Same steps, less deciding"
-          message="Pick a routine to start from. You can change all of it."
+          message="Pick one to start from, then make it yours."
         />
         <TemplatePicker onSelect={draft => navigation.navigate("RoutineEditor", { draft })} />
         <Button label="Make my own" variant="text" onPress={addRoutine} />

@@ -97,15 +97,22 @@ export function TaskEditorScreen({ navigation, route }: RootScreenProps<"TaskEdi
         onSubmitEditing={() => void saveTask()}
       />
       <RowGroup>
-        <ValueRow label="Day" value={formatRelativeDate(dueDate, today)} onPress={openDatePicker} />
+        <ValueRow
+          label="Day"
+          icon="calendar-outline"
+          value={formatRelativeDate(dueDate, today)}
+          onPress={openDatePicker}
+        />
         <TimeRow
           label="Time"
+          icon="time-outline"
           time={scheduledTime}
           onChange={time => setValue("scheduledTime", time, MARK_DIRTY)}
         />
         {scheduledTime !== null && (
           <ListRow
             title="Notify me then"
+            icon="notifications-outline"
             trailing={
               <Switch
                 label="Notify me then"
