@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { existsSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 
@@ -104,6 +104,21 @@ for (const key of [
 ]) {
   test(`Info.plist has ${key}`, () => assert.ok(infoPlist[key]));
 }
+
+test("Info.plist has the keys that the Podfile's permission handlers require", () => {
+  const [, handlerNames] = readText("ios/Podfile").match(/setup_permissions\(%w\[(.+)\]\)/);
+  const packageDirectory = path.dirname(require.resolve("react-native-permissions/package.json"));
+  const requiredKeys = handlerNames.split(" ").flatMap(name => {
+    const sourcePath = path.join(packageDirectory, `ios/${name}/RNPermissionHandler${name}.mm`);
+    return readFileSync(sourcePath, "utf8").match(/NS\w+UsageDescription\w*/g) ?? [];
+  });
+
+  assert.ok(requiredKeys.includes("NSCameraUsageDescription"));
+  assert.deepEqual(
+    requiredKeys.filter(key => !infoPlist[key]),
+    [],
+  );
+});
 
 test("the app is entitled to time-sensitive notifications", () => {
   const entitlements = plist.parse(readText("ios/FocusRoutine/FocusRoutine.entitlements"));
