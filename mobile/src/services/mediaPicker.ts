@@ -1,3 +1,9 @@
+/**
+ * Cameras record 1080p at up to 20 Mbit/s, which reaches the album's 100 MB limit in 42 seconds.
+ * A refused recording would be lost, since the photo library keeps no copy.
+ */
+export const MAX_RECORDING_SECONDS = 40;
+
 export type MediaSource = "cameraPhoto" | "cameraVideo" | "library";
 
 export interface PickedMedia {

@@ -6,19 +6,30 @@ import {
   launchImageLibrary,
 } from "react-native-image-picker";
 
-import type { MediaPicker, MediaSource, PickedMedia, PickResult } from "../mediaPicker";
+import {
+  MAX_RECORDING_SECONDS,
+  type MediaPicker,
+  type MediaSource,
+  type PickedMedia,
+  type PickResult,
+} from "../mediaPicker";
 import type { Permissions } from "../permissions";
 import { encodeJpeg } from "./imageEncoding";
 import { moveToTemporaryDirectory } from "./temporaryFiles";
 
 const PHOTO_MAX_EDGE_PIXELS = 4096;
 const THUMBNAIL_MAX_EDGE_PIXELS = 640;
-/** A recording that the camera stops can run a few frames over, and the limit is 60 seconds. */
-const RECORDING_LIMIT_SECONDS = 59;
 
 const LAUNCHERS: Record<MediaSource, () => Promise<ImagePickerResponse>> = {
-  cameraPhoto: () => launchCamera({ mediaType: "photo" }),
-  cameraVideo: () => launchCamera({ mediaType: "video", durationLimit: RECORDING_LIMIT_SECONDS }),
+  // A full-size capture can exceed the album's size limit, and the photo library keeps no copy.
+  cameraPhoto: () =>
+    launchCamera({
+      mediaType: "photo",
+      maxWidth: PHOTO_MAX_EDGE_PIXELS,
+      maxHeight: PHOTO_MAX_EDGE_PIXELS,
+      quality: 0.9,
+    }),
+  cameraVideo: () => launchCamera({ mediaType: "video", durationLimit: MAX_RECORDING_SECONDS }),
   // "compatible" makes iOS hand over H.264, which every Android phone of the account can play.
   library: () => launchImageLibrary({ mediaType: "mixed", assetRepresentationMode: "compatible" }),
 };
