@@ -1,5 +1,5 @@
 import type { MediaKind, QueuedUpload } from "./albumMedia";
-import { addMonths, getLocalDate, type LocalDate } from "./dates";
+import { addMonths, getLocalDate, getMonthStart, type LocalDate } from "./dates";
 import { getPeriod, getTimeRange, type TimeRange } from "./stats";
 
 /** A photo or video as the album shows it, whether or not the server has it yet. */
@@ -23,6 +23,14 @@ export interface AlbumMonth {
   focusMinutes: number;
 }
 
+export type AlbumUnit = "month" | "year";
+
+/** The first days of the earliest and the latest month that can be browsed. */
+export interface AlbumBounds {
+  firstMonth: LocalDate;
+  lastMonth: LocalDate;
+}
+
 export function getEntryDate(entry: AlbumEntry, timeZone: string): LocalDate {
   return getLocalDate(Date.parse(entry.takenAt), timeZone);
 }
@@ -39,6 +47,24 @@ export function getYearStart(date: LocalDate): LocalDate {
 /** The first day of each month in the year that contains `date`. */
 export function listMonthsOfYear(date: LocalDate): LocalDate[] {
   return Array.from({ length: 12 }, (_, monthIndex) => addMonths(getYearStart(date), monthIndex));
+}
+
+/** The month one `unit` away, kept inside `bounds`. Null when the whole unit lies outside them. */
+export function getAdjacentMonth(
+  month: LocalDate,
+  unit: AlbumUnit,
+  offset: -1 | 1,
+  { firstMonth, lastMonth }: AlbumBounds,
+): LocalDate | null {
+  const getUnitStart = unit === "year" ? getYearStart : getMonthStart;
+  const adjacentMonth = addMonths(month, unit === "year" ? 12 * offset : offset);
+  if (offset === -1 && adjacentMonth < firstMonth) {
+    return getUnitStart(firstMonth) < getUnitStart(month) ? firstMonth : null;
+  }
+  if (offset === 1 && adjacentMonth > lastMonth) {
+    return getUnitStart(lastMonth) > getUnitStart(month) ? lastMonth : null;
+  }
+  return adjacentMonth;
 }
 
 /** "0:24" or "1:00". */

@@ -6,7 +6,13 @@ import {
 } from "../database/album";
 import { readQueuedUploads } from "../database/mediaQueue";
 import { getRow } from "../database/rows";
-import { type AlbumEntry, type AlbumMonth, getMonthRange, getYearStart } from "../domain/album";
+import {
+  type AlbumBounds,
+  type AlbumEntry,
+  type AlbumMonth,
+  getMonthRange,
+  getYearStart,
+} from "../domain/album";
 import type { QueuedUpload } from "../domain/albumMedia";
 import { getLocalDate, getMonthStart, type LocalDate } from "../domain/dates";
 import { useCalendar } from "./useCalendar";
@@ -29,8 +35,8 @@ export function useAlbumYear(date: LocalDate): AlbumMonth[] {
   );
 }
 
-/** The months that can be browsed. They include the current one. */
-export function useAlbumBounds(): { firstMonth: LocalDate; lastMonth: LocalDate } {
+/** Spans every entry, the first focus session and the current month. */
+export function useAlbumBounds(): AlbumBounds {
   const { today, timeZone } = useCalendar();
   const times = useLocalQuery(["historyTimes"], ["albumItems", "focusSessions"], readHistoryTimes);
   const dates = [today, ...times.map(time => getLocalDate(time, timeZone))].sort();

@@ -6,6 +6,7 @@ import {
 import type { ReactNode } from "react";
 
 import { AddMediaProvider } from "../components/album/AddMediaProvider";
+import { LevelUpDialog } from "../components/level/LevelUpDialog";
 import { useTheme } from "../contexts/ThemeContext";
 import { useAppSelector } from "../hooks/useStore";
 import type { Theme } from "../theme";
@@ -36,6 +37,7 @@ export function AppNavigator(): ReactNode {
       {isSignedIn ? (
         <AddMediaProvider>
           <RootStack />
+          <LevelUpDialog />
         </AddMediaProvider>
       ) : (
         <AuthStack />

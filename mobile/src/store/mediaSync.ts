@@ -88,7 +88,7 @@ function addLoopListeners(startListening: StartListening, mediaLoop: RetryLoop):
   startListening({
     predicate: isAlbumChange,
     effect: (_action, { getState, extra: { services } }) => {
-      const activeId = getState().media?.activeUpload?.id;
+      const activeId = getState().media.activeUpload?.id;
       if (!activeId || readQueuedUploads(services.database).some(({ id }) => id === activeId))
         return;
       mediaLoop.cancel();

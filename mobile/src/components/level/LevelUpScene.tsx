@@ -1,0 +1,55 @@
+import { type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSpring,
+} from "react-native-reanimated";
+
+import { useTheme } from "../../contexts/ThemeContext";
+import { radius } from "../../theme";
+import { Mascot } from "../mascot/Mascot";
+import { MascotImage } from "../mascot/MascotImage";
+import { Confetti } from "./Confetti";
+
+const GROWTH_DELAY_MS = 450;
+const GROWTH_SPRING = { duration: 700, dampingRatio: 0.55 };
+
+/** Pip of the previous level turns into Pip of `level`. Under Reduce Motion only the end shows. */
+export function LevelUpScene({ level, size }: { level: number; size: number }): ReactNode {
+  const { colors } = useTheme();
+  const growth = useSharedValue(0);
+  const mascotSize = Math.round(0.62 * size);
+
+  useEffect(() => {
+    growth.set(withDelay(GROWTH_DELAY_MS, withSpring(1, GROWTH_SPRING)));
+  }, [growth]);
+
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: 0.7 + 0.3 * growth.get() }] }));
+  const previousStyle = useAnimatedStyle(() => ({ opacity: growth.get() < 0.3 ? 1 : 0 }));
+  const grownStyle = useAnimatedStyle(() => ({ opacity: growth.get() < 0.3 ? 0 : 1 }));
+
+  return (
+    <View style={[styles.centered, { width: size, height: size }]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.centered, scaleStyle]}>
+        <View style={[styles.outerHalo, { backgroundColor: colors.surface }]} />
+        <View style={[styles.innerHalo, { backgroundColor: colors.surface }]} />
+        <Animated.View style={[styles.layer, previousStyle]}>
+          <MascotImage level={level - 1} mood="idle" size={mascotSize} />
+        </Animated.View>
+        <Animated.View style={[styles.layer, grownStyle]}>
+          <Mascot level={level} mood="idle" size={mascotSize} celebratesOnMount />
+        </Animated.View>
+      </Animated.View>
+      <Confetti progress={growth} radius={0.53 * size} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: "center", justifyContent: "center" },
+  layer: { position: "absolute" },
+  outerHalo: { position: "absolute", inset: "5%", borderRadius: radius.full, opacity: 0.45 },
+  innerHalo: { position: "absolute", inset: "15%", borderRadius: radius.full },
+});
