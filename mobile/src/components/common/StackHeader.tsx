@@ -15,6 +15,9 @@ interface StackHeaderProps {
   action?: ReactNode;
 }
 
+/** The header does not scroll, so its text scales less and leaves the height to the content. */
+const MAX_FONT_SCALE = 1.3;
+
 const LEADING_BUTTONS = {
   back: { icon: "chevron-back", label: "Back" },
   close: { icon: "close", label: "Close" },
@@ -33,11 +36,15 @@ export function StackHeader({
     <View style={styles.header}>
       <IconButton {...LEADING_BUTTONS[leadingButton]} onPress={() => navigation.goBack()} />
       <View style={styles.titles}>
-        <AppText role="heading" variant="heading" isCentered>
+        <AppText role="heading" variant="heading" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="footnote" color="textSecondary" isCentered>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {subtitle}
           </AppText>
         )}
