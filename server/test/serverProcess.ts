@@ -1,11 +1,12 @@
-import { spawn } from "node:child_process";
+import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
+import { promisify } from "node:util";
 import type { TestStorage } from "./storage.js";
 
 const SERVER_DIRECTORY = fileURLToPath(new URL("..", import.meta.url));
-export const SOURCE_ENTRY = ["--import", "tsx", "src/main.ts"];
+const SOURCE_ENTRY = ["--import", "tsx", "src/main.ts"];
 export const BUILD_ENTRY = ["dist/main.js"];
 
 export interface ServerProcess {
@@ -15,20 +16,32 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
+function buildProcessOptions(
+  { databaseUrl, mediaDirectory }: TestStorage,
+  environment: NodeJS.ProcessEnv,
+): { cwd: string; env: NodeJS.ProcessEnv } {
+  const env = { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory, PORT: "0" };
+  return { cwd: SERVER_DIRECTORY, env: { ...env, ...environment } };
+}
+
+/** Runs a TypeScript entry point to its end. Rejects with `code` and `stderr` if it fails. */
+export async function runScript(
+  scriptPath: string,
+  storage: TestStorage,
+  environment: NodeJS.ProcessEnv = {},
+): Promise<void> {
+  const options = buildProcessOptions(storage, environment);
+  await promisify(execFile)(process.execPath, ["--import", "tsx", scriptPath], options);
+}
+
 /** Runs Node with `entry` in a child process, and waits for a first JSON line with its `url`. */
 export async function startServerProcess(
-  storage: Pick<TestStorage, "databaseUrl" | "mediaDirectory">,
+  storage: TestStorage,
   entry = SOURCE_ENTRY,
   environment: NodeJS.ProcessEnv = {},
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, entry, {
-    cwd: SERVER_DIRECTORY,
-    env: {
-      DATABASE_URL: storage.databaseUrl,
-      MEDIA_DIRECTORY: storage.mediaDirectory,
-      PORT: "0",
-      ...environment,
-    },
+    ...buildProcessOptions(storage, environment),
     stdio: ["ignore", "pipe", "inherit"],
   });
   const exit = once(child, "exit");

@@ -16,7 +16,7 @@ import {
 import { signIn, signUp } from "./sessions.js";
 import { revokeToken } from "./tokens.js";
 
-/** Mounted at /v1/auth, before the authentication middleware. */
+/** Mounted at /v1/auth, before the authentication middleware, which sign-out applies itself. */
 export function createAuthRouter(
   { pool, limits, logger, mailer }: AppDependencies,
   authenticate: RequestHandler,

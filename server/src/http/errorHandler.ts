@@ -7,7 +7,10 @@ import { createAccountDeletedError, ProblemError } from "./problem.js";
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const problem = convertToProblem(error);
-    if (problem.status >= 500 && problem !== error) logger.error({ err: error }, "Request failed");
+    const isClientGone =
+      error instanceof Error && "code" in error && error.code === "ERR_STREAM_PREMATURE_CLOSE";
+    if (problem.status >= 500 && problem !== error && !isClientGone)
+      logger.error({ err: error }, "Request failed");
 
     // A truncated body must not look complete to the client.
     if (response.headersSent) {
