@@ -16,7 +16,7 @@ const INTERVAL_SECONDS = 15 * 60;
 /** An older insight describes a history that has moved on, so the phone's calculation replaces it. */
 const MAX_INSIGHT_AGE_DAYS = 7;
 
-// A tombstone has no started_at, so the range excludes it and the index covers the query.
+// A tombstone has no started_at, so the range excludes it.
 const TOTALS_SQL = `count(*) AS sessionCount, sum(is_completed) AS completedCount,
   sum(actual_minutes) AS minutes FROM focus_sessions WHERE started_at >= ?`;
 

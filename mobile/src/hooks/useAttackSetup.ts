@@ -25,6 +25,7 @@ export interface AttackSetup {
   /** The draft whose blocks are under review, or null while the draft is being edited. */
   reviewedDraft: AttackDraft | null;
   hasTypedText: boolean;
+  isBlockRenamed: boolean;
   isPending: boolean;
   failure: AiFailure | null;
   selectSubject(subject: AttackSubject | null): void;
@@ -73,6 +74,7 @@ export function useAttackSetup(initialSubject: AttackSubject | null): AttackSetu
 
   function editDraft(): void {
     request.cancel();
+    blocksForm.reset();
     setReviewedDraft(null);
   }
 
@@ -93,6 +95,7 @@ export function useAttackSetup(initialSubject: AttackSubject | null): AttackSetu
     subject,
     reviewedDraft,
     hasTypedText: isTitleTyped || isBlockRenamed,
+    isBlockRenamed,
     isPending: request.isPending,
     failure: request.failure,
     selectSubject,

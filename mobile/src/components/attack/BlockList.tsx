@@ -53,7 +53,10 @@ export function BlockList({ run }: { run: Run }): ReactNode {
     );
   }
 
-  return <RowGroup>{run.blocks.map(renderBlock)}</RowGroup>;
+  // Right after a replan the ended blocks make way, so that the changes are in view.
+  const isReplanned = isRunActive(run) && run.replanOutcome?.status === "applied";
+  const blocks = isReplanned ? run.blocks.filter(block => !isBlockEnded(block)) : run.blocks;
+  return <RowGroup>{blocks.map(renderBlock)}</RowGroup>;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
-  extendBlock,
   listPendingBlocks,
   reopenPreviousBlock,
   type Run,
@@ -12,9 +11,9 @@ import { useAppDispatch } from "../../hooks/useStore";
 import { endActiveBlock, updateRun } from "../../store/run";
 import { spacing } from "../../theme";
 import { Button } from "../common/Button";
-import { ButtonRow } from "../common/ButtonRow";
 import { IconButton } from "../common/IconButton";
 import { RUN_LABELS } from "./runLabels";
+import { StepButtons } from "./StepButtons";
 
 export function RunControls({ run }: { run: Run }): ReactNode {
   const dispatch = useAppDispatch();
@@ -22,22 +21,7 @@ export function RunControls({ run }: { run: Run }): ReactNode {
 
   return (
     <>
-      {run.kind === "routine" && (
-        <ButtonRow>
-          <Button
-            label="+1 min"
-            variant="tonal"
-            isCompact
-            onPress={() => dispatch(updateRun(extendBlock))}
-          />
-          <Button
-            label="Skip"
-            variant="secondary"
-            isCompact
-            onPress={() => dispatch(endActiveBlock("missed"))}
-          />
-        </ButtonRow>
-      )}
+      {run.kind === "routine" && <StepButtons onSkip={() => dispatch(endActiveBlock("missed"))} />}
       <View style={styles.row}>
         <IconButton
           icon="arrow-undo"

@@ -27,50 +27,58 @@ interface RunDialProps {
 
 const MIN_SIZE = 190;
 const MAX_SIZE = 300;
+/** From this font scale on the titles follow the ring, which they would push out of view. */
+const LARGE_FONT_SCALE = 1.5;
 
 /** What to do now, the time left for it, and how much of the run follows. */
 export function RunDial({ run, isCompact = false }: RunDialProps): ReactNode {
   const { level } = useLevel();
   const calendar = useCalendar();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const size = Math.round(
     Math.min(MAX_SIZE, Math.max(MIN_SIZE, height * (isCompact ? 0.27 : 0.34))),
   );
 
   const isPaused = run.phase === "running" && run.countdown.isPaused;
+  // In the other phases Pip is on the sheet.
+  const hasMascot = run.phase === "running";
   const pendingMinutes = sumMinutes(listPendingBlocks(run));
   const endsAt = getRunEndsAt(run);
 
   return (
     <View style={styles.dial}>
-      <View>
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {run.title}
-        </AppText>
-        <AppText role="heading" aria-live="polite" variant="figure" isCentered>
-          {getCurrentLabel(run)}
-        </AppText>
-      </View>
-      <ProgressRing countdown={run.countdown} size={size}>
-        <View style={[styles.ringContent, { marginTop: -size * 0.04 }]}>
-          <Mascot
-            level={level}
-            mood={run.countdown.isPaused ? "idle" : "focus"}
-            size={Math.round(size * 0.42)}
-          />
-          <ClockText
-            countdown={run.countdown}
-            maxWidth={size * 0.58}
-            color={isPaused ? "textSecondary" : "text"}
-          />
-          <AppText
-            variant={size < 220 ? "label" : "captionStrong"}
-            color="primary"
-            maxFontSizeMultiplier={1.15}>
-            {isPaused ? "Paused" : formatPosition(run)}
+      <View style={[styles.dial, fontScale >= LARGE_FONT_SCALE && styles.ringFirst]}>
+        <View>
+          <AppText variant="caption" color="textSecondary" isCentered>
+            {run.title}
+          </AppText>
+          <AppText role="heading" aria-live="polite" variant="figure" isCentered>
+            {getCurrentLabel(run)}
           </AppText>
         </View>
-      </ProgressRing>
+        <ProgressRing countdown={run.countdown} size={size}>
+          <View style={[styles.ringContent, hasMascot && { marginTop: -size * 0.04 }]}>
+            {hasMascot && (
+              <Mascot
+                level={level}
+                mood={isPaused ? "idle" : "focus"}
+                size={Math.round(size * 0.42)}
+              />
+            )}
+            <ClockText
+              countdown={run.countdown}
+              maxWidth={size * 0.58}
+              color={isPaused ? "textSecondary" : "text"}
+            />
+            <AppText
+              variant={size < 220 ? "label" : "captionStrong"}
+              color="primary"
+              maxFontSizeMultiplier={1.15}>
+              {isPaused ? "Paused" : formatPosition(run)}
+            </AppText>
+          </View>
+        </ProgressRing>
+      </View>
       <View style={styles.progress}>
         <BlockBar blocks={run.blocks} />
         <View style={styles.captions}>
@@ -90,6 +98,7 @@ export function RunDial({ run, isCompact = false }: RunDialProps): ReactNode {
 
 const styles = StyleSheet.create({
   dial: { gap: spacing.lg },
+  ringFirst: { flexDirection: "column-reverse" },
   ringContent: { alignItems: "center" },
   progress: { gap: spacing.sm },
   captions: {

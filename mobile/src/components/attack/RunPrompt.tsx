@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState, type ReactNode } from "react";
-import { ActivityIndicator, Keyboard } from "react-native";
+import { ActivityIndicator, Keyboard, StyleSheet } from "react-native";
 
 import { useTheme } from "../../contexts/ThemeContext";
 import {
@@ -11,17 +11,20 @@ import {
   finishOutOfTime,
   missBlock,
 } from "../../domain/attack";
-import { extendBlock, getCurrentLabel, listPendingBlocks, type Run } from "../../domain/blocks";
+import { cancelRun, getCurrentLabel, listPendingBlocks, type Run } from "../../domain/blocks";
 import { useKeepAwake } from "../../hooks/useKeepAwake";
 import { useReplan } from "../../hooks/useReplan";
 import { useActiveRun } from "../../hooks/useRun";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { endActiveBlock, type RunTransition, updateRun } from "../../store/run";
+import { radius, spacing } from "../../theme";
 import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
+import { Card } from "../common/Card";
 import { Sheet } from "../common/Sheet";
 import { UserMascot } from "../common/UserMascot";
+import { StepButtons } from "./StepButtons";
 
 function getPromptTexts(run: Run): { title: string; message: string } {
   const [nextBlock] = listPendingBlocks(run);
@@ -76,27 +79,27 @@ function PromptButtons({ run }: { run: Run }): ReactNode {
       </ButtonRow>
     );
   }
-  if (run.kind === "routine") {
-    return (
-      <>
-        <ButtonRow>
-          <Button
-            label="+1 min"
-            variant="tonal"
-            isCompact
-            onPress={() => dispatch(updateRun(extendBlock))}
-          />
-          <Button label="Skip" variant="secondary" isCompact onPress={() => endBlock("missed")} />
-        </ButtonRow>
-        <Button label="Done" onPress={() => endBlock("done")} />
-      </>
-    );
-  }
+  const doneButton = <Button label="Done" onPress={() => endBlock("done")} />;
   return (
-    <ButtonRow>
-      <Button label="Not yet" variant="secondary" onPress={() => answerWith(missBlock)} />
-      <Button label="Done" onPress={() => endBlock("done")} />
-    </ButtonRow>
+    <>
+      {run.kind === "routine" ? (
+        <>
+          <StepButtons onSkip={() => endBlock("missed")} />
+          {doneButton}
+        </>
+      ) : (
+        <ButtonRow>
+          <Button label="Not yet" variant="secondary" onPress={() => answerWith(missBlock)} />
+          {doneButton}
+        </ButtonRow>
+      )}
+      <Button
+        label="Stop here"
+        variant="plain"
+        onPress={() => answerWith(cancelRun)}
+        style={styles.stopButton}
+      />
+    </>
   );
 }
 
@@ -125,15 +128,24 @@ export function RunPrompt(): ReactNode {
       isVisible={isVisible}
       isDeferrable
       title={title}
-      message={message}
       mascot={<UserMascot mood={isReplanning ? "focus" : "idle"} />}
       footer={<PromptButtons run={shownRun} />}>
-      {isReplanning && <ActivityIndicator aria-label="Loading" color={colors.accent} />}
       {shownRun.phase === "asking" && (
-        <AppText variant="rowTitle" color="primary" isCentered>
-          {getCurrentLabel(shownRun)}
-        </AppText>
+        <Card tone="break" style={styles.label}>
+          <AppText variant="rowTitle" isCentered>
+            {getCurrentLabel(shownRun)}
+          </AppText>
+        </Card>
       )}
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {message}
+      </AppText>
+      {isReplanning && <ActivityIndicator aria-label="Loading" color={colors.accent} />}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { alignSelf: "center", paddingVertical: spacing.sm, borderRadius: radius.field },
+  stopButton: { marginVertical: -spacing.sm },
+});

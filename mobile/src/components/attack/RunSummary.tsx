@@ -42,9 +42,9 @@ function TaskCard({ taskId }: { taskId: string | null }): ReactNode {
         style={styles.taskRow}>
         <CheckCircle isChecked={task.done} />
         <View style={styles.taskTexts}>
-          <AppText variant="rowTitle">{task.done ? "Ticked off" : "Tick it off?"}</AppText>
+          <AppText variant="rowTitle">{task.done ? "Ticked off" : "Is it finished?"}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {task.done ? "It counts toward Pip's next level." : "If it's finished, tap here."}
+            {task.done ? "It counts toward Pip's next level." : "Tap to tick it off your plan."}
           </AppText>
         </View>
       </SpringPressable>
@@ -57,7 +57,7 @@ export function RunSummary({ run }: { run: Run }): ReactNode {
   const { level } = useLevel();
   const celebrationCount = useAppSelector(state => state.interface.celebrationCount);
   const doneCount = run.blocks.filter(block => block.state === "done").length;
-  const elapsedMinutes = Math.round(getRunElapsedMs(run, run.startedAt) / MINUTE_MS);
+  const elapsedMinutes = Math.round(getRunElapsedMs(run, run.countdown.changedAt) / MINUTE_MS);
 
   return (
     <>
@@ -78,13 +78,15 @@ export function RunSummary({ run }: { run: Run }): ReactNode {
       </View>
       <ButtonRow>
         <StatTile
-          label={`${RUN_LABELS[run.kind].block}s done`}
-          value={`${doneCount} of ${run.blocks.length}`}
-        />
-        <StatTile
           label="Time spent"
           value={elapsedMinutes > 0 ? formatDuration(elapsedMinutes) : "Under 1 min"}
         />
+        {doneCount > 0 && (
+          <StatTile
+            label={`${RUN_LABELS[run.kind].block}s done`}
+            value={`${doneCount} of ${run.blocks.length}`}
+          />
+        )}
       </ButtonRow>
       <TaskCard taskId={run.taskId} />
       <BlockList run={run} />

@@ -17,7 +17,7 @@ interface SubjectPickerProps {
   onSelect(subject: AttackSubject | null): void;
 }
 
-const MAX_TASK_COUNT = 2;
+const MAX_TASK_COUNT = 3;
 const MAX_GOAL_COUNT = 1;
 
 /** A few open tasks and goals. Any other starts its time-attack from the Plan tab. */
@@ -71,7 +71,7 @@ export function SubjectPicker({ control, subject, onSelect }: SubjectPickerProps
         control={control}
         name="title"
         label="What to get done"
-        placeholder="Finish the slides"
+        placeholder="One thing, in your own words"
         returnKeyType="done"
       />
       {suggestions.length > 0 && (
@@ -80,8 +80,9 @@ export function SubjectPicker({ control, subject, onSelect }: SubjectPickerProps
             <ListRow
               key={suggestion.task?.id ?? suggestion.goalId}
               title={suggestion.title}
+              subtitle={suggestion.task ? "From your plan" : "One of your goals"}
               icon={suggestion.task ? "checkbox-outline" : "flag-outline"}
-              trailingIcon="arrow-up"
+              trailingIcon="add"
               accessibilityLabel={`Work on ${suggestion.title}`}
               onPress={() => onSelect(suggestion)}
             />

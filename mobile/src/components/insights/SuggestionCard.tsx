@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { getWeekday } from "../../domain/dates";
 import { formatDuration, formatTime } from "../../domain/format";
@@ -14,20 +14,21 @@ import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { UserMascot } from "../common/UserMascot";
+import { useScaledWindowWidth } from "../common/useScaledWindowWidth";
 
 interface SuggestionCardProps {
   insights: Insights;
   findings: Findings;
 }
 
-/** When the window's width divided by the font scale is less, Pip is hidden. */
+/** Scaled window widths under which Pip is hidden, and under which Pip is smaller. */
 const MIN_MASCOT_WIDTH = 280;
 const NARROW_WIDTH = 360;
 
 export function SuggestionCard({ insights, findings }: SuggestionCardProps): ReactNode {
   const navigation = useNavigation();
   const { today, uses24HourClock } = useCalendar();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   const { suggestion, isAdded, addToToday } = useSuggestion(insights, findings);
   const idleMood = suggestion ? "idle" : "break";
 
@@ -36,7 +37,7 @@ export function SuggestionCard({ insights, findings }: SuggestionCardProps): Rea
       <View style={styles.row}>
         <View accessible style={styles.texts}>
           <AppText variant="captionStrong" color="insight">
-            Today's suggestion
+            Today&apos;s suggestion
           </AppText>
           <AppText variant="figure">
             {suggestion
@@ -49,10 +50,10 @@ export function SuggestionCard({ insights, findings }: SuggestionCardProps): Rea
               : "There's a new suggestion tomorrow."}
           </AppText>
         </View>
-        {width / fontScale >= MIN_MASCOT_WIDTH && (
+        {scaledWidth >= MIN_MASCOT_WIDTH && (
           <UserMascot
             mood={isAdded ? "celebrate" : idleMood}
-            size={width < NARROW_WIDTH ? 64 : 88}
+            size={scaledWidth < NARROW_WIDTH ? 64 : 88}
           />
         )}
       </View>

@@ -6,6 +6,7 @@ import { BusyClockNotice } from "../../components/attack/BusyClockNotice";
 import { SubjectPicker } from "../../components/attack/SubjectPicker";
 import { Button } from "../../components/common/Button";
 import { ButtonRow } from "../../components/common/ButtonRow";
+import { ConfirmDialog } from "../../components/common/ConfirmDialog";
 import { LoadingState } from "../../components/common/LoadingState";
 import { MascotBubble } from "../../components/common/MascotBubble";
 import { Notice } from "../../components/common/Notice";
@@ -16,11 +17,25 @@ import { useAttackSetup } from "../../hooks/useAttackSetup";
 import { useAttackSubject } from "../../hooks/useRun";
 import type { RootScreenProps } from "../../navigation/routes";
 
+type ReplacingAction = "editDraft" | "requestBlocks";
+
 export function TimeAttackScreen({ navigation, route }: RootScreenProps<"TimeAttack">): ReactNode {
   const setup = useAttackSetup(useAttackSubject(route.params));
   const { reviewedDraft, failure, isPending } = setup;
   const { discardDialog, allowRemoval } = useDiscardGuard(setup.hasTypedText);
   const [isStarting, setIsStarting] = useState(false);
+  const [unconfirmedAction, setUnconfirmedAction] = useState<ReplacingAction | null>(null);
+
+  /** Both actions replace the blocks, so they ask first when one was renamed. */
+  function replaceBlocks(action: ReplacingAction): void {
+    if (setup.isBlockRenamed) setUnconfirmedAction(action);
+    else setup[action]();
+  }
+
+  function confirmAction(): void {
+    if (unconfirmedAction) setup[unconfirmedAction]();
+    setUnconfirmedAction(null);
+  }
 
   async function startRun(): Promise<void> {
     setIsStarting(true);
@@ -63,8 +78,8 @@ export function TimeAttackScreen({ navigation, route }: RootScreenProps<"TimeAtt
           <Notice
             icon={failure.code === "offline" ? "cloud-offline" : "alert-circle"}
             title={failure.message}
-            message="Here are equal blocks instead. They work just as well."
-            action={{ label: "Try again", onPress: setup.requestBlocks }}
+            message="Here are equal blocks instead."
+            action={{ label: "Try again", onPress: () => replaceBlocks("requestBlocks") }}
           />
         )}
         <BlockReview control={setup.blocksControl} />
@@ -74,7 +89,7 @@ export function TimeAttackScreen({ navigation, route }: RootScreenProps<"TimeAtt
 
   const footer = reviewedDraft ? (
     <ButtonRow growingIndex={1}>
-      <Button label="Back" variant="secondary" onPress={setup.editDraft} />
+      <Button label="Back" variant="secondary" onPress={() => replaceBlocks("editDraft")} />
       <Button label="Start" icon="play" isLoading={isStarting} onPress={() => void startRun()} />
     </ButtonRow>
   ) : (
@@ -93,6 +108,15 @@ export function TimeAttackScreen({ navigation, route }: RootScreenProps<"TimeAtt
       {!isStarting && <BusyClockNotice />}
       {renderContent()}
       {discardDialog}
+      <ConfirmDialog
+        isVisible={unconfirmedAction !== null}
+        title="Start over with new blocks?"
+        message="The names you typed will be replaced."
+        confirmLabel="Start over"
+        cancelLabel="Keep them"
+        onConfirm={confirmAction}
+        onCancel={() => setUnconfirmedAction(null)}
+      />
     </Screen>
   );
 }
