@@ -75,5 +75,10 @@ const styles = StyleSheet.create({
   track: { flexDirection: "row", paddingHorizontal: spacing.xs, borderRadius: radius.card },
   thumbTrack: { position: "absolute", inset: spacing.xs },
   thumb: { height: "100%", borderRadius: radius.card - spacing.xs },
-  segment: { flex: 1, justifyContent: "center", minHeight: sizes.touchTarget, padding: spacing.sm },
+  segment: {
+    flex: 1,
+    justifyContent: "center",
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+  },
 });
