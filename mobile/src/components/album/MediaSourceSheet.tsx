@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MAX_VIDEO_SECONDS } from "../../domain/albumMedia";
-import type { MediaSource } from "../../services/mediaPicker";
+import { MAX_RECORDING_SECONDS, type MediaSource } from "../../services/mediaPicker";
 import { spacing, type Tone } from "../../theme";
 import type { IconName } from "../common/Icon";
 import { IconTile } from "../common/IconTile";
@@ -30,7 +29,7 @@ const OPTIONS: SourceOption[] = [
   {
     source: "cameraVideo",
     title: "Record a video",
-    subtitle: `Up to ${MAX_VIDEO_SECONDS} seconds`,
+    subtitle: `Up to ${MAX_RECORDING_SECONDS} seconds`,
     icon: "videocam",
     tone: "insight",
   },

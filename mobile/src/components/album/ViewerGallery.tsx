@@ -9,7 +9,7 @@ import { Notice } from "../common/Notice";
 import { ViewerPage } from "./ViewerPage";
 
 interface ViewerGalleryProps {
-  /** Must keep its order. Remount the gallery when entries are added or removed. */
+  /** Remount the gallery when their count changes, which resets its zoom and scroll position. */
   entries: AlbumEntry[];
   index: number;
   onIndexChange(index: number): void;

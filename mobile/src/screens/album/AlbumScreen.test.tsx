@@ -4,10 +4,10 @@ import { createProblem } from "../../../dev/inMemoryApi/http";
 import { addSampleMedia, interceptUploads, storeAlbumItems } from "../../../dev/testing/album";
 import { pressByRole, renderApp } from "../../../dev/testing/renderApp";
 import { buildSession, buildTask, storeSessions, storeTasks } from "../../../dev/testing/rows";
-import { createSignedInPhone, type TestPhone } from "../../../dev/testing/testPhone";
+import { createSignedInPhone } from "../../../dev/testing/testPhone";
 import { activeUploadChanged } from "../../store/mediaSlice";
 
-let phone: TestPhone;
+let phone;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: Date.parse("2027-01-13T09:00:00+01:00") });

@@ -84,7 +84,7 @@ export function AlbumViewerScreen({
         {entry && (
           <View style={styles.stage}>
             <ViewerGallery
-              key={entries.map(({ id }) => id).join()}
+              key={entries.length}
               entries={entries}
               index={index}
               onIndexChange={selectIndex}
