@@ -17,7 +17,8 @@ export const DEFAULT_LIMITS = {
   passwordFailuresPerEmail: { points: 100, durationSeconds: HOUR },
   resetRequestsPerAddress: { points: 100, durationSeconds: HOUR },
   resetRequestsPerEmail: { points: 5, durationSeconds: HOUR },
-  resetAttemptsPerEmail: { points: 10, durationSeconds: HOUR },
+  /** A code has six digits, so guesses are counted over a long period. */
+  resetAttemptsPerEmail: { points: 15, durationSeconds: 24 * HOUR },
   exportsPerUser: { points: 10, durationSeconds: HOUR },
   rowsPerUser: 500_000,
   eventStreamsPerUser: 20,

@@ -40,7 +40,7 @@ export function renderDeletionForm(email = "", errorMessage = ""): string {
       </section>
       <form class="card" method="post">
         <label class="field">Email
-          <input name="email" type="email" autocomplete="username" required value="${escapeHtml(email)}">
+          <input name="email" inputmode="email" autocapitalize="none" autocomplete="username" required value="${escapeHtml(email)}">
         </label>
         <label class="field">Password
           <input name="password" type="password" autocomplete="current-password" required>
