@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, useContext, type ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -18,6 +18,9 @@ interface SpringPressableProps extends Omit<
   children?: ReactNode;
 }
 
+/** True around content that is being swiped, where the end of the swipe must not count as a press. */
+export const PressSuppressionContext = createContext(false);
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** The base of every tappable component. It dims while pressed, and shrinks if motion is allowed. */
@@ -27,6 +30,7 @@ export function SpringPressable({
   style,
   ...pressableProps
 }: SpringPressableProps): ReactNode {
+  const isPressSuppressed = useContext(PressSuppressionContext);
   const scaleRange = useReducedMotion() ? 0 : 1 - pressedScale;
   const restingOpacity = pressableProps.disabled ? 0.45 : 1;
   const pressProgress = useSharedValue(0);
@@ -38,6 +42,7 @@ export function SpringPressable({
   return (
     <AnimatedPressable
       {...pressableProps}
+      {...(isPressSuppressed && { onPress: undefined, onLongPress: undefined })}
       role={role}
       onPressIn={() => pressProgress.set(withSpring(1, springConfig))}
       onPressOut={() => pressProgress.set(withSpring(0, springConfig))}

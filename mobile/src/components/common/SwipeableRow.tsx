@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -6,7 +6,7 @@ import { useTheme } from "../../contexts/ThemeContext";
 import { spacing, tones, type Tone } from "../../theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
-import { SpringPressable } from "./SpringPressable";
+import { PressSuppressionContext, SpringPressable } from "./SpringPressable";
 
 export interface SwipeAction {
   label: string;
@@ -24,6 +24,7 @@ interface SwipeableRowProps {
 /** Reveals `actions` on a left swipe. In a recycling list, give it the item's id as its key. */
 export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactNode {
   const { colors } = useTheme();
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function renderActions(swipeable: SwipeableMethods): ReactNode {
     return (
@@ -51,9 +52,11 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactNod
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
       childrenContainerStyle={{ backgroundColor: colors.surface }}>
-      {children}
+      <PressSuppressionContext value={isSwiped}>{children}</PressSuppressionContext>
     </Swipeable>
   );
 }
