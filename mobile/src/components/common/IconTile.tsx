@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../contexts/ThemeContext";
 import { radius, tones, type Tone } from "../../theme";
 import { Icon, type IconName } from "./Icon";
+import { useScaledWindowWidth } from "./useScaledWindowWidth";
 
 interface IconTileProps {
   icon: IconName;
@@ -15,9 +16,9 @@ const MIN_SCALED_WINDOW_WIDTH = 220;
 /** Decorative. With large text on a narrow phone it renders nothing, so that words still fit. */
 export function IconTile({ icon, tone = "primary" }: IconTileProps): ReactNode {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
 
-  if (width / fontScale < MIN_SCALED_WINDOW_WIDTH) return null;
+  if (scaledWidth < MIN_SCALED_WINDOW_WIDTH) return null;
   return (
     <View style={[styles.tile, { backgroundColor: colors[tones[tone].container] }]}>
       <Icon name={icon} color={tones[tone].content} />

@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from "react";
 
-import { getLocalDate } from "../../domain/dates";
 import type { PlanTask } from "../../domain/tasks";
 import type { Timer } from "../../domain/timer";
-import { useCalendar } from "../../hooks/useCalendar";
-import { useAppSelector } from "../../hooks/useStore";
+import { useLastSession } from "../../hooks/useLastSession";
 import { useTask } from "../../hooks/useTasks";
 import { IconButton } from "../common/IconButton";
 import { IconTile } from "../common/IconTile";
@@ -21,18 +19,10 @@ interface FocusTaskProps {
 
 const TITLE_LINE_COUNT = 2;
 
-function useSessionTaskId(timer: Timer): string | null | undefined {
-  const { today, timeZone } = useCalendar();
-  const lastSession = useAppSelector(state => state.timer.lastSession);
-  if (timer.phase !== "idle") return timer.taskId;
-  const hasEndedToday =
-    lastSession && getLocalDate(Date.parse(lastSession.endedAt), timeZone) === today;
-  return hasEndedToday ? lastSession.taskId : null;
-}
-
 /** The task of the running session, the offer to tick it afterwards, and the next session's. */
 export function FocusTask({ timer, nextTask, onPick }: FocusTaskProps): ReactNode {
-  const sessionTask = useTask(useSessionTaskId(timer));
+  const lastSession = useLastSession();
+  const sessionTask = useTask(timer.phase === "idle" ? lastSession?.taskId : timer.taskId);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const openPicker = (): void => setIsPickerVisible(true);
   const tile = <IconTile icon="checkbox-outline" />;

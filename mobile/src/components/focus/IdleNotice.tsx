@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 
-import { getLocalDate } from "../../domain/dates";
 import { formatDuration } from "../../domain/format";
-import { useCalendar } from "../../hooks/useCalendar";
+import { useLastSession } from "../../hooks/useLastSession";
 import { useTodayFocus } from "../../hooks/useStats";
-import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
+import { useAppDispatch } from "../../hooks/useStore";
 import { dismissLastSession } from "../../store/timer";
 import { Notice } from "../common/Notice";
 import { formatSessionResult } from "./formatSessionResult";
@@ -12,9 +11,8 @@ import { formatSessionResult } from "./formatSessionResult";
 /** At most one message between sessions: the suggestion to rest, or else the last result. */
 export function IdleNotice(): ReactNode {
   const dispatch = useAppDispatch();
-  const { today, timeZone } = useCalendar();
   const todayFocus = useTodayFocus();
-  const lastSession = useAppSelector(state => state.timer.lastSession);
+  const lastSession = useLastSession();
 
   if (todayFocus.isRestSuggested) {
     return (
@@ -25,8 +23,7 @@ export function IdleNotice(): ReactNode {
       />
     );
   }
-  if (!lastSession || getLocalDate(Date.parse(lastSession.endedAt), timeZone) !== today)
-    return null;
+  if (!lastSession) return null;
   return (
     <Notice
       icon="checkmark-circle"

@@ -34,7 +34,7 @@ export function ParkThoughtButton({ isShown }: { isShown: boolean }): ReactNode 
       <TitleSheet
         isVisible={isSheetVisible}
         title="Park a thought"
-        message="It will wait in your plan. The timer keeps going."
+        message="It will wait in your plan."
         label="Thought"
         schema={thoughtSchema}
         submitLabel="Park it"

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    paddingLeft: spacing.xl,
+    paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
 });

@@ -10,7 +10,8 @@ import {
 } from "../../../dev/testing/planSteps";
 import { advanceClock, pressByRole } from "../../../dev/testing/renderApp";
 import { buildTask, storeTasks } from "../../../dev/testing/rows";
-import { HOUR_MS } from "../../domain/dates";
+import { putRows } from "../../database/rows";
+import { addDays, HOUR_MS } from "../../domain/dates";
 
 const TODAY = "2027-01-13";
 const TITLE = "Outline the essay";
@@ -54,6 +55,25 @@ describe("the checklist", () => {
     await screen.findByText("1 of 2");
 
     expect(getOtherRowProps()).toBe(propsBeforeToggle);
+  });
+
+  test("opens and toggles with 15,000 tasks by reading under 2% of them", async () => {
+    const tasks = Array.from({ length: 15_000 }, (_, index) =>
+      buildTask({
+        title: `Task ${index}`,
+        dueDate: addDays(TODAY, Math.floor(index / 10) - 750),
+        updatedAt: "2027-01-01T00:00:00.000Z",
+      }),
+    );
+    let selectAll;
+    await openPlan(({ services: { database } }) => {
+      putRows(database, "tasks", tasks);
+      selectAll = jest.spyOn(database, "selectAll");
+    });
+    await pressByRole("checkbox", "Task 7500");
+    await screen.findByText("1 of 10");
+
+    expect(selectAll.mock.results.flatMap(result => result.value).length).toBeLessThan(300);
   });
 
   test("says so when today is all done", async () => {
@@ -139,6 +159,17 @@ describe("the task editor", () => {
     expect(phone.listRows("tasks")).toMatchObject([
       { scheduledTime: "13:00", notifyAtTime: true, estimatedMinutes: 15 },
     ]);
+  });
+
+  test("names the day of a task planned for later", async () => {
+    await openPlan();
+    await chooseFromAddMenu("New task");
+    await typeInto("Task", "Buy stamps");
+    await pressByRole("button", "Day, Today");
+    await pressByRole("radio", "Friday 22 January");
+    await pressByRole("button", "Save");
+
+    expect(await screen.findByText("Planned for Friday 22 January")).toBeOnTheScreen();
   });
 
   test("refuses a title of 121 characters and keeps it", async () => {

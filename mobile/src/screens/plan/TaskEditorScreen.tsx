@@ -18,6 +18,7 @@ import { EstimateRow } from "../../components/plan/EstimateRow";
 import { TimeRow } from "../../components/plan/TimeRow";
 import { ValueRow } from "../../components/plan/ValueRow";
 import { useServices } from "../../contexts/ServicesContext";
+import { useShowSnackbar } from "../../contexts/SnackbarContext";
 import { formatRelativeDate } from "../../domain/format";
 import { type TaskDraft, taskDraftSchema, toTaskDraft } from "../../domain/tasks";
 import { useCalendar } from "../../hooks/useCalendar";
@@ -34,12 +35,14 @@ export function TaskEditorScreen({ navigation, route }: RootScreenProps<"TaskEdi
   const { removeTask } = useTaskActions();
   const { device } = useServices();
   const { today } = useCalendar();
+  const showSnackbar = useShowSnackbar();
+  const initialDate = task?.dueDate ?? defaults?.dueDate ?? today;
   // One id for the screen, so that a double tap on Save creates one task.
   const [newTaskId] = useState(() => device.generateId());
   const [isDatePickerVisible, setIsDatePickerVisible] = useState(false);
   const { control, formState, handleSubmit, setValue } = useForm<TaskDraft>({
     resolver: zodResolver(taskDraftSchema),
-    defaultValues: toTaskDraft(task ?? { title: "", dueDate: defaults?.dueDate ?? today }),
+    defaultValues: toTaskDraft(task ?? { title: "", dueDate: initialDate }),
   });
   const [dueDate, scheduledTime, estimatedMinutes, notifyAtTime] = useWatch({
     control,
@@ -57,7 +60,12 @@ export function TaskEditorScreen({ navigation, route }: RootScreenProps<"TaskEdi
     const save = task
       ? updateTasks([task], fields)
       : createTask({ ...defaults, ...fields, id: newTaskId });
-    if (dispatch(save)) closeEditor();
+    if (!dispatch(save)) return;
+    closeEditor();
+    // The list that the user returns to may not show another day.
+    if (draft.dueDate !== initialDate) {
+      showSnackbar({ text: `Planned for ${formatRelativeDate(draft.dueDate, today)}` });
+    }
   });
 
   function openDatePicker(): void {
