@@ -109,3 +109,15 @@ test("place without tiles", async ({ page, account }) => {
   await expect(page.getByText("Couldn't find your location")).toBeVisible();
   await captureScreen(page, "reminders-place-offline");
 });
+
+test("denied notifications and the place limit", async ({ page, account }) => {
+  await account.seedRows({ reminders: Array.from({ length: 20 }, () => buildPlaceReminder()) });
+  await launchApp(page, { account, device: { permissionStatuses: { notifications: "blocked" } } });
+  await openTab(page, "Reminders");
+  await expect(page.getByText("Notifications are off")).toBeVisible();
+  await captureScreen(page, "reminders-denied");
+
+  await getButton(page, "New reminder").click();
+  await page.getByRole("radio", { name: "Place" }).click();
+  await captureScreen(page, "reminders-place-limit");
+});

@@ -78,3 +78,12 @@ export function listDeliveryTimes(phone: TestPhone): string[] {
     .map(({ deliveredAt }) => toInstant(deliveredAt - (deliveredAt % MINUTE_MS)))
     .map(instant => instant.replace(":00.000Z", "Z"));
 }
+
+/**
+ * Makes the system go on listing its notifications as scheduled, as it does for a late inexact
+ * alarm. Returns a spy on their cancellation.
+ */
+export function holdBackDelivery({ services: { notifications } }: TestPhone): jest.SpyInstance {
+  jest.spyOn(notifications, "getScheduled").mockResolvedValue(notifications.scheduled);
+  return jest.spyOn(notifications, "cancelScheduled");
+}

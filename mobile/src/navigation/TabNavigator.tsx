@@ -5,6 +5,7 @@ import {
 import type { ReactNode } from "react";
 
 import { Icon } from "../components/common/Icon";
+import { PendingFireDot } from "../components/reminders/PendingFireDot";
 import { AlbumStack } from "./AlbumStack";
 import { FocusStack } from "./FocusStack";
 import { MeStack } from "./MeStack";
@@ -30,11 +31,14 @@ function getTabOptions(name: keyof TabParamList): BottomTabNavigationOptions {
     title,
     headerShown: false,
     tabBarIcon: ({ focused, size }) => (
-      <Icon
-        name={focused ? icon : `${icon}-outline`}
-        size={size}
-        color={focused ? "primary" : "textSecondary"}
-      />
+      <>
+        <Icon
+          name={focused ? icon : `${icon}-outline`}
+          size={size}
+          color={focused ? "primary" : "textSecondary"}
+        />
+        {name === "RemindersTab" && <PendingFireDot />}
+      </>
     ),
   };
 }

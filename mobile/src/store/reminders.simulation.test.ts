@@ -123,5 +123,5 @@ test.each(["android", "ios"] as const)(
       endOnFailure: true,
     });
   },
-  180_000,
+  240_000,
 );

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
+import { useForm, useWatch, type Resolver, type UseFormReturn } from "react-hook-form";
 
 import {
   createDraft,
@@ -17,16 +17,21 @@ export interface ReminderForm extends UseFormReturn<ReminderDraft> {
   changeDraft(changes: Partial<ReminderDraft>): void;
 }
 
-export function useReminderForm(reminder: Reminder | null): ReminderForm {
-  const { timeZone } = useCalendar();
-  const [defaultValues] = useState(() => createDraft(reminder, Date.now(), timeZone));
-
+function createResolver(reminder: Reminder | null, timeZone: string): Resolver<ReminderDraft> {
   // A reminder whose single date is over can still be renamed.
   const schema = reminderDraftSchema.refine(
     draft => !isRescheduled(draft, reminder) || !hasPassed(draft, Date.now(), timeZone),
     { path: ["date"], error: "That time has already passed. Pick a later time or day." },
   );
-  const form = useForm({ defaultValues, resolver: zodResolver(schema) });
+  return zodResolver(schema);
+}
+
+export function useReminderForm(reminder: Reminder | null): ReminderForm {
+  const { timeZone } = useCalendar();
+  const [defaultValues] = useState(() => createDraft(reminder, Date.now(), timeZone));
+
+  const resolver = createResolver(reminder, timeZone);
+  const form = useForm({ defaultValues, resolver });
   const draft = useWatch({ control: form.control, compute: (values: ReminderDraft) => values });
   const { isSubmitted } = form.formState;
 

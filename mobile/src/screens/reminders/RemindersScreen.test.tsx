@@ -128,3 +128,12 @@ test("a tap on a task's notification opens Plan", async () => {
 
   expect(await screen.findByRole("heading", { name: "Plan" })).toBeVisible();
 });
+
+test("the tab is marked once a fire is pending", async () => {
+  await openTab();
+  expect(screen.queryByTestId("pending-fire-dot")).toBeNull();
+
+  await advanceClock(2 * MINUTE_MS);
+
+  expect(await screen.findByTestId("pending-fire-dot")).toBeVisible();
+});
