@@ -31,6 +31,14 @@ test.describe("The side panel", () => {
     ).toBeVisible();
   });
 
+  test("shows the mail of an address", async ({ page, account }) => {
+    await account.sendRequest("POST", "/v1/auth/password-reset", { email: account.email });
+
+    await getField(page, "Inbox of").fill(account.email);
+
+    await expect(page.getByText(/Your code is \d{6}/)).toBeVisible();
+  });
+
   test("grants a permission and shows the delivered notification", async ({ page }) => {
     const phone = page.frameLocator("iframe");
     await phone.getByRole("button", { name: "Notifications, Off" }).click();

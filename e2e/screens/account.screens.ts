@@ -79,7 +79,7 @@ test("Me", async ({ page }) => {
 });
 
 test("Me with unsynced changes", async ({ page }) => {
-  const account = await createAccount("Maximiliana Alexandra von Hohenzollern-Sigmaringen");
+  const account = await createAccount("A display name that is long enough to wrap twice");
   await launchApp(page, { account });
   await page.route("**/v1/sync", route => route.abort());
   await openTab(page, "Me");

@@ -25,6 +25,7 @@ async function checkPageErrors(
 
 export const test = base.extend<Fixtures>({
   context: ({ context }, provide) => checkPageErrors(context, () => provide(context)),
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   account: async ({}, provide) => provide(await createAccount()),
   async launchSecondPhone({ browser }, provide) {
     const context = await browser.newContext();

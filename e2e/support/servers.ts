@@ -15,7 +15,7 @@ export async function listenOnFreePort(server: Server): Promise<number> {
 }
 
 export function getServerUrl(name: "E2E_API_URL" | "E2E_PREVIEW_URL"): string {
-  const url = process.env[name];
+  const url = name === "E2E_API_URL" ? process.env.E2E_API_URL : process.env.E2E_PREVIEW_URL;
   if (!url) throw new Error(`${name} is unset; globalSetup.ts sets it`);
   return url;
 }

@@ -65,12 +65,12 @@ export function Workbench(): ReactNode {
                     frameRef.current?.contentWindow?.location.reload();
                   }}
                 />
+                <MailSection />
               </View>
               <View style={styles.column}>
                 <NotificationSection controls={controls} />
                 <GeofenceSection controls={controls} />
                 <PermissionSection controls={controls} />
-                <MailSection />
               </View>
             </View>
           </ServicesContext>

@@ -17,7 +17,16 @@ export function WebVideoPlayer({ uri, headers, isActive }: VideoPlayerProps): Re
     if (!isActive) videoRef.current?.pause();
   }, [isActive]);
 
-  return <video ref={videoRef} src={objectUrl} controls playsInline style={videoStyle} />;
+  return (
+    <video
+      ref={videoRef}
+      src={objectUrl}
+      autoPlay={isActive}
+      controls
+      playsInline
+      style={videoStyle}
+    />
+  );
 }
 
 const videoStyle = { flex: 1, width: "100%", minHeight: 0 };

@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect, useState } from "react";
-import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useTheme } from "../../contexts/ThemeContext";
 import { radius, spacing } from "../../theme";
 import { AppText } from "../common/AppText";
+import { useIsKeyboardVisible } from "../common/useIsKeyboardVisible";
 import { MascotImage } from "../mascot/MascotImage";
 
 const MAX_CIRCLE_SIZE = 230;
@@ -11,18 +12,6 @@ const MIN_CIRCLE_SIZE = 84;
 /** The height of everything else on the Sign-in screen, safe areas included. */
 const FORM_HEIGHT = 590;
 const NOTICE_HEIGHT = 100;
-
-function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener("keyboardDidShow", () => setIsVisible(true)),
-      Keyboard.addListener("keyboardDidHide", () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return isVisible;
-}
 
 /** Gives way to the keyboard, a notice and a short screen, so that the form stays in view. */
 export function AuthHero({ hasNotice }: { hasNotice: boolean }): ReactNode {

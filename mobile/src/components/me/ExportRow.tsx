@@ -9,6 +9,9 @@ import { ListRow } from "../common/ListRow";
 import { Sheet } from "../common/Sheet";
 import { UserMascot } from "../common/UserMascot";
 
+const DESCRIPTION =
+  "Your sessions, tasks, routines, reminders, photos and videos, in one ZIP file. A big album can take a few minutes.";
+
 /** The export goes on when its sheet is closed, and a failure opens the sheet again. */
 export function ExportRow(): ReactNode {
   const dispatch = useAppDispatch();
@@ -35,7 +38,7 @@ export function ExportRow(): ReactNode {
       <Sheet
         isVisible={isSheetVisible || failure !== null}
         title="Export my data"
-        message="Your sessions, tasks, routines, reminders, photos and videos, in one ZIP file. A big album can take a few minutes."
+        message={failure ? undefined : DESCRIPTION}
         mascot={<UserMascot mood={isPending ? "focus" : "idle"} />}
         onClose={closeSheet}
         footer={

@@ -14,25 +14,32 @@ interface PermissionRowProps {
   purpose: string;
   /** What does not work without it. */
   consequence: string;
+  /** Being off is then no reason for a warning color. */
+  isOptional?: boolean;
 }
 
 /** Shows the state of a permission, and opens its page in the system settings. */
 export function PermissionRow(props: PermissionRowProps): ReactNode {
-  const { name, icon, title, purpose, consequence } = props;
+  const { name, icon, title, purpose, consequence, isOptional = false } = props;
   const { status, openSettings } = usePermission(name);
   if (!status) return null;
 
-  const isGranted = status === "granted";
-  const subtitle = isGranted ? `On · ${purpose}` : `Off · ${consequence}`;
+  const subtitle = status === "granted" ? `On · ${purpose}` : `Off · ${consequence}`;
+  const offTone = isOptional ? "muted" : "break";
+  const tone = status === "granted" ? "primary" : offTone;
+  // iOS lists a permission in the settings only after the app has requested it.
+  const settingsLink = status !== "requestable" && {
+    trailingIcon: "open-outline" as const,
+    accessibilityLabel: `${title}, ${subtitle}. Open settings`,
+    onPress: openSettings,
+  };
   return (
     <ListRow
-      leading={<IconTile icon={icon} tone={isGranted ? "primary" : "break"} />}
+      leading={<IconTile icon={icon} tone={tone} />}
       title={title}
       subtitle={subtitle}
-      subtitleColor={isGranted ? "textSecondary" : "breakText"}
-      trailingIcon="open-outline"
-      accessibilityLabel={`${title}, ${subtitle}. Open settings`}
-      onPress={openSettings}
+      subtitleColor={tone === "break" ? "breakText" : "textSecondary"}
+      {...settingsLink}
     />
   );
 }

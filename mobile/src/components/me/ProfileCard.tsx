@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { User } from "../../api/generated";
 import { spacing } from "../../theme";
@@ -7,22 +7,21 @@ import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { IconButton } from "../common/IconButton";
 import { UserMascot } from "../common/UserMascot";
+import { useScaledWindowWidth } from "../common/useScaledWindowWidth";
 import { EditNameSheet } from "./EditNameSheet";
 import { SyncStatusLine } from "./SyncStatusLine";
 
-/** The window width, in units of the font scale, under which the text needs Pip's room. */
+/** The scaled window width under which the text needs Pip's room. */
 const MIN_WIDTH_FOR_MASCOT = 280;
 const COMPACT_WIDTH = 360;
 
 export function ProfileCard({ user }: { user: User }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const width = useScaledWindowWidth();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
     <Card style={styles.card}>
-      {width / fontScale >= MIN_WIDTH_FOR_MASCOT && (
-        <UserMascot size={width < COMPACT_WIDTH ? 52 : 72} />
-      )}
+      {width >= MIN_WIDTH_FOR_MASCOT && <UserMascot size={width < COMPACT_WIDTH ? 52 : 72} />}
       <View style={styles.texts}>
         <AppText variant="heading">{user.displayName}</AppText>
         <AppText

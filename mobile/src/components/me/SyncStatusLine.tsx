@@ -17,17 +17,25 @@ interface StatusDisplay {
 
 function describeStatus(status: SyncStatus, unsyncedCount: number): StatusDisplay {
   const waitingText = `${formatCount(unsyncedCount, "change")} to sync`;
-  const suffix = unsyncedCount > 0 ? ` · ${waitingText}` : "";
+  const isWaiting = unsyncedCount > 0;
   switch (status) {
     case "offline":
-      return { icon: "cloud-offline-outline", color: "textSecondary", text: `Offline${suffix}` };
+      return {
+        icon: "cloud-offline-outline",
+        color: "textSecondary",
+        text: isWaiting ? `Offline · ${waitingText}` : "Offline",
+      };
     case "failed":
-      return { icon: "cloud-upload-outline", color: "breakText", text: `Not synced yet${suffix}` };
+      return {
+        icon: "cloud-upload-outline",
+        color: "breakText",
+        text: isWaiting ? waitingText : "Not synced yet",
+      };
     case "syncing":
       return { icon: "sync-outline", color: "textSecondary", text: "Syncing…" };
     case "synced":
       // Album uploads have a queue of their own, which can outlast the sync.
-      return unsyncedCount > 0
+      return isWaiting
         ? { icon: "cloud-upload-outline", color: "textSecondary", text: waitingText }
         : { icon: "cloud-done-outline", color: "primary", text: "Everything is synced" };
   }

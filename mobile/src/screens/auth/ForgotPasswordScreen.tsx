@@ -34,7 +34,7 @@ export function ForgotPasswordScreen({
       footer={<Button label="Send code" isLoading={isPending} onPress={submitForm} />}>
       {!failure && (
         <MascotBubble
-          title="It happens to all of us"
+          title="It happens!"
           message="We'll email you a code to choose a new password."
         />
       )}

@@ -45,17 +45,17 @@ export function NotificationsScreen(): ReactNode {
   const { device } = useServices();
 
   return (
-    <Screen header={<StackHeader title="Notifications" />} footer={<MainButton />}>
+    <Screen header={<StackHeader title="Notifications" />}>
       <MascotBubble
-        title="I'll do the remembering"
-        message="These phone settings let me reach you while the app is closed."
+        title="Leave it to me"
+        message="With these on, I can reach you while the app is closed."
       />
       <RowGroup>
         <PermissionRow
           name="notifications"
           icon="notifications-outline"
           title="Notifications"
-          purpose="For timers, routines and reminders"
+          purpose="For timers and reminders"
           consequence="Timers and reminders can't alert you"
         />
         {device.platform === "android" && (
@@ -73,8 +73,10 @@ export function NotificationsScreen(): ReactNode {
           title="Location, all the time"
           purpose="For place reminders"
           consequence="Only place reminders need it"
+          isOptional
         />
       </RowGroup>
+      <MainButton />
     </Screen>
   );
 }
