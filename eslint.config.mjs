@@ -29,6 +29,15 @@ const SHARED_TYPES = {
   "mobile/src/navigation": ["./routes.ts"],
 };
 
+/** Code that runs in the preview and in Jest, but not on a phone. */
+const BROWSER_ONLY_SYNTAX = [
+  "MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|throwIfAborted)$/]",
+  "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+  // Iterator helpers, such as `map.values().filter(...)`.
+  "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name=/^(map|filter|flatMap|find|some|every|reduce|forEach|take|drop|toArray)$/]",
+  "Literal[regex.flags=/v/]",
+];
+
 const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
   from: layer,
   target: LAYERS.slice(index + 1),
@@ -74,7 +83,11 @@ export default defineConfig(
     languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
     rules: {
       "@typescript-eslint/no-floating-promises": "error",
-      "no-restricted-globals": ["error", "window", "document", "localStorage"],
+      "no-restricted-globals": ["error", "window", "document", "localStorage", "crypto"],
+      "no-restricted-syntax": [
+        "error",
+        ...BROWSER_ONLY_SYNTAX.map(selector => ({ selector, message: "Hermes lacks this API." })),
+      ],
       "import/no-restricted-paths": [
         "error",
         {
@@ -83,7 +96,7 @@ export default defineConfig(
             { from: "mobile/dev", target: ["mobile/src", "mobile/index.ts"] },
             {
               from: "mobile/src/services/native",
-              target: [...LAYERS.filter(layer => !layer.endsWith("/services"))],
+              target: LAYERS.filter(layer => !layer.endsWith("/services")),
             },
           ],
         },
