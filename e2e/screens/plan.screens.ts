@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 
 import { ROUTINE_TEMPLATES } from "../../mobile/src/domain/routineTemplates";
-import type { Account } from "../support/account";
+import { type Account, SAMPLE_LOGIN } from "../support/account";
 import { getButton } from "../support/accountSteps";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
@@ -157,6 +157,18 @@ test("routines", async ({ page, account }) => {
   await getButton(page, "Add a step").click();
   await getButton(page, "Save").click();
   await captureScreen(page, "plan-routine-error");
+});
+
+test("sample account", async ({ page }) => {
+  await launchApp(page, { account: SAMPLE_LOGIN });
+  await openTab(page, "Plan");
+  await captureScreen(page, "plan-sample");
+});
+
+test("focus with a long title", async ({ page, account }) => {
+  await account.seedRows({ tasks: [{ title: LONG_TITLE, dueDate: "2027-01-13", done: false }] });
+  await launchApp(page, { account, time: TIME });
+  await captureScreen(page, "plan-focus-long-title");
 });
 
 test("focus with a task", async ({ page, account }) => {

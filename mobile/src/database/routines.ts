@@ -18,20 +18,25 @@ export function readRoutines(database: Database): Routine[] {
   return selectRows(database, "routines", `TRUE ORDER BY ${order}`);
 }
 
+function getDayKey(day: Pick<PlanTask, "routineId" | "routineDate">): string {
+  return `${day.routineId} ${day.routineDate}`;
+}
+
 /** The routines' days in [`startDate`, `endDate`) that no stored task has replaced. */
 export function readUntouchedRoutineDays(
   database: Database,
   startDate: LocalDate,
   endDate: LocalDate,
 ): PlanTask[] {
-  const storedDays = database.selectAll<{ id: string }>(
-    "SELECT id FROM tasks WHERE routine_date >= ? AND routine_date < ?",
+  const storedDays = database.selectAll<{ routineId: string; routineDate: LocalDate }>(
+    `SELECT routine_id AS routineId, routine_date AS routineDate
+     FROM tasks WHERE routine_date >= ? AND routine_date < ?`,
     [startDate, endDate],
   );
-  const storedIds = new Set(storedDays.map(day => day.id));
+  const storedKeys = new Set(storedDays.map(getDayKey));
   return readRoutines(database)
     .flatMap(routine => listRoutineDays(routine, startDate, endDate))
-    .filter(day => !storedIds.has(day.id));
+    .filter(day => !storedKeys.has(getDayKey(day)));
 }
 
 export function readConsistency(

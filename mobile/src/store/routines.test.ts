@@ -1,3 +1,4 @@
+import { buildTask, storeTasks } from "../../dev/testing/rows";
 import { createSignedInPhone } from "../../dev/testing/testPhone";
 import { readConsistency } from "../database/routines";
 import { readChecklist, readTasksInRange } from "../database/tasks";
@@ -150,6 +151,13 @@ test("a day that was moved is not drawn again on its own date", async () => {
   phone.dispatch(updateTasks([getTodayTask(phone)], { dueDate: "2027-01-12" }));
 
   expect(listDay(phone, MONDAY)).toEqual([]);
+});
+
+test("a day that another client stored under a random id is listed once", async () => {
+  const phone = await createPhoneWithRoutine();
+  storeTasks(phone, [buildTask({ routineId: ROUTINE_ID, routineDate: MONDAY, dueDate: MONDAY })]);
+
+  expect(listDay(phone, MONDAY)).toHaveLength(1);
 });
 
 test("consistency keeps its count through missed days", async () => {

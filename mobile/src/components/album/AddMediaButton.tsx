@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../contexts/ThemeContext";
 import { useTaskEntryCount } from "../../hooks/useAlbum";
-import { sizes } from "../../theme";
+import { radius, sizes } from "../../theme";
 import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
 import { Icon } from "../common/Icon";
@@ -16,6 +16,7 @@ interface AddMediaButtonProps extends MediaTask {
 }
 
 const LABEL = "Add photo/video";
+const MAX_FONT_SCALE = 1.5;
 
 /** Holds no sheet of its own, so every row of a list can render one. */
 export function AddMediaButton({ variant = "link", ...task }: AddMediaButtonProps): ReactNode {
@@ -49,12 +50,24 @@ export function AddMediaButton({ variant = "link", ...task }: AddMediaButtonProp
       ) : (
         <Icon name="camera-outline" size={17} color="primary" />
       )}
-      <AppText variant="captionStrong" color="primary" style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color="primary"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.label}>
         {LABEL}
-        <AppText variant="caption" color="textSecondary">
-          {countText}
-        </AppText>
       </AppText>
+      {entryCount > 0 && (
+        <View style={[styles.count, { backgroundColor: colors.primaryContainer }]}>
+          <AppText
+            variant="label"
+            color="primary"
+            isCentered
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {entryCount}
+          </AppText>
+        </View>
+      )}
     </SpringPressable>
   );
 }
@@ -67,8 +80,12 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: sizes.touchTarget,
     maxWidth: "100%",
+    paddingTop: 9,
+    paddingBottom: 20,
+    paddingVertical: 14,
     marginTop: -14,
     marginBottom: -6,
   },
   label: { flexShrink: 1 },
+  count: { minWidth: 20, paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.full },
 });

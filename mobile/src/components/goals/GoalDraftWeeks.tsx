@@ -39,7 +39,7 @@ function DraftTaskRow({ control, index, label, onRemove }: DraftTaskRowProps): R
             field.ref(instance);
           }}
           aria-label={label}
-          placeholder="A small step"
+          placeholder="Type a step…"
           value={field.value}
           onChangeText={field.onChange}
         />

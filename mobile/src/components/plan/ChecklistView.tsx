@@ -8,6 +8,7 @@ import type { TaskItem } from "../../domain/tasks";
 import { useCalendar } from "../../hooks/useCalendar";
 import { useTaskActions } from "../../hooks/useTaskActions";
 import { useChecklist } from "../../hooks/useTasks";
+import { spacing } from "../../theme";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 import { FAB_CLEARANCE } from "../common/Fab";
@@ -47,7 +48,7 @@ export function ChecklistView(): ReactNode {
         <EmptyState
           title="Nothing planned yet"
           message="One small step is enough for today."
-          action={{ label: "Add your first task", onPress: addTask }}
+          action={{ label: "Add a task", onPress: addTask }}
         />
       </ScrollView>
     );
@@ -130,5 +131,5 @@ export function ChecklistView(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  firstUse: { flexGrow: 1, paddingBottom: FAB_CLEARANCE / 2 },
+  firstUse: { flexGrow: 1, paddingBottom: FAB_CLEARANCE - spacing.xxl },
 });

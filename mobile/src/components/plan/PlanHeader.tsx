@@ -16,7 +16,7 @@ interface PlanHeaderProps {
   onOpenGoals(): void;
 }
 
-const MIN_WIDTH_FOR_LABELS = 360;
+const MIN_WIDTH_FOR_LABELS = 385;
 
 /** Pip stays in view above the list, and celebrates each completed task. */
 export function PlanHeader({ onOpenRoutines, onOpenGoals }: PlanHeaderProps): ReactNode {

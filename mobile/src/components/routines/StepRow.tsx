@@ -85,7 +85,7 @@ export function StepRow({
         <EditableText
           ref={ref}
           aria-label={name}
-          placeholder="A small step"
+          placeholder="Type a step…"
           value={value}
           onChangeText={onChange}
         />
