@@ -67,6 +67,10 @@ export function getAdjacentMonth(
   return adjacentMonth;
 }
 
+export function formatEntryCount(entryCount: number): string {
+  return entryCount === 1 ? "1 memory" : `${entryCount} memories`;
+}
+
 /** "0:24" or "1:00". */
 export function formatVideoLength(durationSeconds: number): string {
   const wholeSeconds = Math.max(1, Math.floor(durationSeconds));

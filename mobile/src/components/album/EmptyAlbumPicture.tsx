@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useTheme } from "../../contexts/ThemeContext";
 import { radius, spacing } from "../../theme";
@@ -10,16 +10,19 @@ const PRINTS = [
   { icon: "camera", color: "accent", container: "primaryContainer", rotate: "8deg" },
 ] as const;
 
+const SHORT_SCREEN_HEIGHT = 640;
+
 /** Two overlapping instant prints. */
 export function EmptyAlbumPicture(): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const paperStyle = {
     backgroundColor: colors.surface,
     boxShadow: `0 4px 14px -4px ${colors.shadow}`,
   };
 
   return (
-    <View aria-hidden style={styles.picture}>
+    <View aria-hidden style={[styles.picture, isCompact && styles.compactPicture]}>
       {PRINTS.map(({ icon, color, container, rotate }) => (
         <View key={icon} style={[styles.print, paperStyle, { transform: [{ rotate }] }]}>
           <View style={[styles.photo, { backgroundColor: colors[container] }]}>
@@ -33,6 +36,8 @@ export function EmptyAlbumPicture(): ReactNode {
 
 const styles = StyleSheet.create({
   picture: { flexDirection: "row", paddingVertical: spacing.sm },
+  // Leaves room for the sentence and its button.
+  compactPicture: { marginVertical: -42, transform: [{ scale: 0.5 }] },
   print: {
     width: 98,
     height: 114,

@@ -19,7 +19,7 @@ interface EntryTileProps {
 
 function getUploadBadge({ upload }: AlbumEntry, progress: number | null): TileBadgeProps | null {
   if (!upload) return null;
-  if (upload.refusalCode) return { label: "Not sent", icon: "alert-circle", needsAttention: true };
+  if (upload.refusalCode) return { label: "Unsent", icon: "alert-circle", needsAttention: true };
   const label = progress === null ? "Waiting" : `${Math.round(100 * progress)}%`;
   return { label, icon: "cloud-upload" };
 }
@@ -29,7 +29,7 @@ export const EntryTile = memo(function EntryTile({ entry, onOpen }: EntryTilePro
   const taskTitle = useTaskTitle(entry.taskId);
   const progress = useUploadProgress(entry.id);
   const uploadBadge = getUploadBadge(entry, progress);
-  const syncedBadge: TileBadgeProps =
+  const contentBadge: TileBadgeProps =
     entry.kind === "video"
       ? { label: formatVideoLength(entry.durationSeconds ?? 0), icon: "play" }
       : { label: formatDate(date, "D MMM") };
@@ -47,7 +47,8 @@ export const EntryTile = memo(function EntryTile({ entry, onOpen }: EntryTilePro
       style={styles.tile}>
       <Thumbnail entry={entry} />
       <View style={styles.overlay}>
-        <TileBadge {...(uploadBadge ?? syncedBadge)} />
+        {(entry.kind === "video" || !uploadBadge) && <TileBadge {...contentBadge} />}
+        {uploadBadge && <TileBadge {...uploadBadge} />}
         {progress !== null && (
           <ProgressBar label="Upload" progress={progress} trackColor="surface" style={styles.bar} />
         )}

@@ -1,4 +1,4 @@
-import { Image } from "expo-image";
+import { Image, type ImageProps } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -10,11 +10,25 @@ interface MediaImageProps {
   id: string;
   source: FileSource | null;
   contentFit: "cover" | "contain";
+  /** Decodes at full resolution, which is too large for the memory cache. */
+  isZoomable?: boolean;
   onLoadEnd?(result: { hasFailed: boolean }): void;
 }
 
+/** A file on the phone, which has no headers, needs no second copy in the disk cache. */
+function getCachePolicy({ headers }: FileSource, isZoomable: boolean): ImageProps["cachePolicy"] {
+  if (isZoomable) return headers ? "disk" : "none";
+  return headers ? "memory-disk" : "memory";
+}
+
 /** Fills its parent, and is decorative. A failed load is repeated when the connection changes. */
-export function MediaImage({ id, source, contentFit, onLoadEnd }: MediaImageProps): ReactNode {
+export function MediaImage({
+  id,
+  source,
+  contentFit,
+  isZoomable = false,
+  onLoadEnd,
+}: MediaImageProps): ReactNode {
   const isOnline = useAppSelector(state => state.device.isOnline);
   const [failedAttempt, setFailedAttempt] = useState<string | null>(null);
   const attempt = `${source?.uri} ${isOnline}`;
@@ -31,8 +45,8 @@ export function MediaImage({ id, source, contentFit, onLoadEnd }: MediaImageProp
       source={source}
       recyclingKey={id}
       contentFit={contentFit}
-      // A file on the phone needs no second copy in the disk cache.
-      cachePolicy={source.headers ? "memory-disk" : "memory"}
+      allowDownscaling={!isZoomable}
+      cachePolicy={getCachePolicy(source, isZoomable)}
       accessibilityLabel=""
       draggable={false}
       onLoad={() => endLoad(false)}

@@ -6,6 +6,7 @@ import type { AlbumEntry } from "../../domain/album";
 import { useMediaSources } from "../../hooks/useMediaSources";
 import { Icon } from "../common/Icon";
 import { MediaImage } from "./MediaImage";
+import { KIND_ICONS } from "./mediaTexts";
 
 /** Fills its parent. The icon shows until the image covers it. */
 export function Thumbnail({ entry }: { entry: AlbumEntry }): ReactNode {
@@ -14,11 +15,7 @@ export function Thumbnail({ entry }: { entry: AlbumEntry }): ReactNode {
 
   return (
     <View aria-hidden style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}>
-      <Icon
-        name={entry.kind === "photo" ? "image-outline" : "videocam-outline"}
-        size={26}
-        color="textSecondary"
-      />
+      <Icon name={KIND_ICONS[entry.kind]} size={26} color="textSecondary" />
       <MediaImage id={entry.id} source={thumbnail} contentFit="cover" />
     </View>
   );

@@ -2,7 +2,7 @@ import { Ionicons } from "@react-native-vector-icons/ionicons";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { darkTheme, radius, spacing } from "../../theme";
+import { darkTheme, radius } from "../../theme";
 import { AppText } from "../common/AppText";
 import type { IconName } from "../common/Icon";
 
@@ -22,7 +22,11 @@ export function TileBadge({ label, icon, needsAttention = false }: TileBadgeProp
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Ionicons aria-hidden name={icon} size={12} color={color} />}
-      <AppText variant="label" maxFontSizeMultiplier={1.3} style={[styles.label, { color }]}>
+      <AppText
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.label, { color }]}>
         {label}
       </AppText>
     </View>
@@ -34,9 +38,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     alignSelf: "flex-start",
-    gap: spacing.xs,
+    gap: 3,
     maxWidth: "100%",
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 7,
     paddingVertical: 2,
     borderRadius: radius.tile,
   },

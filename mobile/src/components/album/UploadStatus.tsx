@@ -30,7 +30,7 @@ export function UploadStatus({ upload }: { upload: QueuedUpload }): ReactNode {
   const waitingText = isOnline ? "Waiting to upload" : "You're offline · waiting to upload";
   return (
     <View style={styles.status}>
-      <AppText variant="captionStrong" color="primary" isCentered>
+      <AppText variant="captionStrong" color="primary" isCentered maxFontSizeMultiplier={1.4}>
         {progress === null ? waitingText : `Uploading · ${Math.round(100 * progress)}%`}
       </AppText>
       {progress !== null && <ProgressBar label="Upload" progress={progress} />}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import type { AlbumEntry } from "../../domain/album";
-import { type FileSource, useMediaSources } from "../../hooks/useMediaSources";
+import { useMediaSources } from "../../hooks/useMediaSources";
 import { useAppSelector } from "../../hooks/useStore";
 import { radius, spacing } from "../../theme";
 import { Icon } from "../common/Icon";
@@ -20,13 +20,12 @@ export function VideoOverlay({ entry }: { entry: AlbumEntry }): ReactNode {
   const { VideoPlayer } = useServices().views;
   const { isOnline, isInForeground } = useAppSelector(state => state.device);
   const { media } = useMediaSources(entry);
-  // Kept from the press, so that an upload that ends meanwhile does not restart the playback.
-  const [playedSource, setPlayedSource] = useState<FileSource | null>(null);
+  const [isStarted, setIsStarted] = useState(false);
 
-  if (playedSource) {
+  if (isStarted && media) {
     return (
       <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
-        <VideoPlayer {...playedSource} isActive={isInForeground} />
+        <VideoPlayer {...media} isActive={isInForeground} />
       </View>
     );
   }
@@ -47,7 +46,7 @@ export function VideoOverlay({ entry }: { entry: AlbumEntry }): ReactNode {
       <SpringPressable
         aria-label="Play video"
         pressedScale={0.9}
-        onPress={() => setPlayedSource(media)}
+        onPress={() => setIsStarted(true)}
         style={[styles.playButton, { backgroundColor: colors.scrim }]}>
         <Icon name="play" size={34} />
       </SpringPressable>

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { type AlbumEntry, getEntryDate } from "../../domain/album";
-import { formatRelativeDate, formatTimestamp } from "../../domain/format";
+import { formatDate, formatTimestamp } from "../../domain/format";
 import { useTaskTitle } from "../../hooks/useAlbum";
 import { useCalendar } from "../../hooks/useCalendar";
 import { spacing } from "../../theme";
@@ -25,7 +25,7 @@ export function ViewerCaption({
 }: ViewerCaptionProps): ReactNode {
   const calendar = useCalendar();
   const taskTitle = useTaskTitle(entry.taskId);
-  const date = formatRelativeDate(getEntryDate(entry, calendar.timeZone), calendar.today);
+  const date = formatDate(getEntryDate(entry, calendar.timeZone), "D MMM YYYY");
 
   return (
     <View style={styles.row}>

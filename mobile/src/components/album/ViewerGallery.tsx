@@ -15,7 +15,7 @@ interface ViewerGalleryProps {
   onIndexChange(index: number): void;
 }
 
-const MAX_SCALE = 5;
+const MAX_SCALE = 3;
 
 /** Swipes between entries, and zooms by pinch or double tap. */
 export function ViewerGallery({ entries, index, onIndexChange }: ViewerGalleryProps): ReactNode {
@@ -54,11 +54,12 @@ export function ViewerGallery({ entries, index, onIndexChange }: ViewerGalleryPr
           maxScale={MAX_SCALE}
           tapOnEdgeToItem={false}
           onIndexChange={reportIndex}
-          renderItem={entry => (
+          renderItem={(entry, pageIndex) => (
             <ViewerPage
               key={retryCount}
               entry={entry}
               size={size}
+              isActive={pageIndex === index}
               onLoadEnd={({ hasFailed }) =>
                 setFailuresById(failures => ({ ...failures, [entry.id]: hasFailed }))
               }

@@ -7,6 +7,7 @@ import {
 import type { AddMediaProblem } from "../../store/album";
 
 export const KIND_LABELS = { photo: "Photo", video: "Video" } as const;
+export const KIND_ICONS = { photo: "image-outline", video: "videocam-outline" } as const;
 
 const PHOTO_SIZE_LIMIT = `Photos can be up to ${MAX_PHOTO_MEGABYTES} MB.`;
 const VIDEO_SIZE_LIMIT = `Videos can be up to ${MAX_VIDEO_MEGABYTES} MB.`;

@@ -24,7 +24,7 @@ export function LevelCard(): ReactNode {
         <ProgressBar label="Progress to the next level" progress={fraction} trackColor="surface" />
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
           {completionsToNextLevel === null
-            ? `Fully grown · ${completionCount} things done`
+            ? `Fully grown · ${completionCount} done`
             : `${completionsToNextLevel} more to reach Lv. ${level + 1}`}
         </AppText>
       </View>

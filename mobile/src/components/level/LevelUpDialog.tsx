@@ -23,13 +23,14 @@ const GROWTH_TEXTS: Record<number, string> = {
 };
 
 const MAX_SCENE_SIZE = 340;
+const SCENE_HEIGHT_RATIO = 0.38;
 
 /** Mounted once above all screens. It waits for any sheet, and for the system's media picker. */
 export function LevelUpDialog(): ReactNode {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { level, completionCount } = useLevel();
   const { isDue, markShown, dismiss } = useLevelUp();
   const isAddingMedia = useAddMediaFlow().isActive;
@@ -46,7 +47,11 @@ export function LevelUpDialog(): ReactNode {
   }, [isPresented, level]);
 
   if (!isPresented) return null;
-  const sceneSize = Math.min(MAX_SCENE_SIZE, width - 2 * spacing.page, 0.36 * height + 20);
+  const sceneSize = Math.min(
+    MAX_SCENE_SIZE,
+    width - 2 * spacing.page,
+    (SCENE_HEIGHT_RATIO * height) / Math.sqrt(fontScale),
+  );
 
   return (
     <Modal
@@ -75,7 +80,7 @@ export function LevelUpDialog(): ReactNode {
             <AppText variant="heading" isCentered>
               {GROWTH_TEXTS[level]}
             </AppText>
-            <AppText color="textSecondary" isCentered>
+            <AppText color="textSecondary" isCentered maxFontSizeMultiplier={1.5}>
               {`${completionCount} things done, one at a time.`}
             </AppText>
           </View>
@@ -104,5 +109,6 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: sizes.maxContentWidth,
     paddingHorizontal: spacing.page,
+    paddingTop: spacing.sm,
   },
 });

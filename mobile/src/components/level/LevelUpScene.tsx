@@ -18,9 +18,14 @@ const GROWTH_SPRING = { duration: 700, dampingRatio: 0.55 };
 
 /** Pip of the previous level turns into Pip of `level`. Under Reduce Motion only the end shows. */
 export function LevelUpScene({ level, size }: { level: number; size: number }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const growth = useSharedValue(0);
   const mascotSize = Math.round(0.62 * size);
+
+  // A dark surface would look like a hole, so the dark theme gets a glow.
+  const haloStyle = isDark
+    ? { backgroundColor: colors.accent, opacity: 0.12 }
+    : { backgroundColor: colors.surface, opacity: 0.55 };
 
   useEffect(() => {
     growth.set(withDelay(GROWTH_DELAY_MS, withSpring(1, GROWTH_SPRING)));
@@ -33,8 +38,8 @@ export function LevelUpScene({ level, size }: { level: number; size: number }): 
   return (
     <View style={[styles.centered, { width: size, height: size }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.centered, scaleStyle]}>
-        <View style={[styles.outerHalo, { backgroundColor: colors.surface }]} />
-        <View style={[styles.innerHalo, { backgroundColor: colors.surface }]} />
+        <View style={[styles.halo, haloStyle, styles.outerHalo]} />
+        <View style={[styles.halo, haloStyle, styles.innerHalo]} />
         <Animated.View style={[styles.layer, previousStyle]}>
           <MascotImage level={level - 1} mood="idle" size={mascotSize} />
         </Animated.View>
@@ -50,6 +55,7 @@ export function LevelUpScene({ level, size }: { level: number; size: number }): 
 const styles = StyleSheet.create({
   centered: { alignItems: "center", justifyContent: "center" },
   layer: { position: "absolute" },
-  outerHalo: { position: "absolute", inset: "5%", borderRadius: radius.full, opacity: 0.45 },
-  innerHalo: { position: "absolute", inset: "15%", borderRadius: radius.full },
+  halo: { position: "absolute", borderRadius: radius.full },
+  outerHalo: { inset: "5%" },
+  innerHalo: { inset: "15%" },
 });

@@ -37,7 +37,7 @@ test("the viewer names the task and the date", async () => {
   storeAlbumItems(phone, [{ taskId: TASK.id }]);
   await openViewer();
   expect(await screen.findByText("Water the plants")).toBeOnTheScreen();
-  expect(screen.getByText("Monday 11 January · 9:00")).toBeOnTheScreen();
+  expect(screen.getByText("11 Jan 2027 · 9:00")).toBeOnTheScreen();
 });
 
 test("a photo outlives its task", async () => {
@@ -50,7 +50,7 @@ test("Next shows the following item", async () => {
   storeAlbumItems(phone, [{ taskId: TASK.id }, OLDER_ITEM]);
   await openViewer();
   await pressByRole("button", "Next");
-  expect(await screen.findByText("Monday 4 January · 9:00")).toBeOnTheScreen();
+  expect(await screen.findByText("4 Jan 2027 · 9:00")).toBeOnTheScreen();
 });
 
 test("the shown item stays when a newer one arrives", async () => {
@@ -76,7 +76,7 @@ test("after a deletion the following item shows", async () => {
   ]);
   await openViewer();
   await deleteShownPhoto();
-  expect(await screen.findByText("Monday 4 January · 9:00")).toBeOnTheScreen();
+  expect(await screen.findByText("4 Jan 2027 · 9:00")).toBeOnTheScreen();
 });
 
 test("deleting the last item returns to the album", async () => {

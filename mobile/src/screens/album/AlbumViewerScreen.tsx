@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect, useState } from "react";
 import { ScrollView, StatusBar, StyleSheet, View } from "react-native";
 
@@ -25,6 +26,7 @@ export function AlbumViewerScreen({
   route,
 }: RootScreenProps<"AlbumViewer">): ReactNode {
   const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
   const { timeZone } = useCalendar();
   const entries = useAlbumEntries(getLocalDate(Date.parse(route.params.takenAt), timeZone));
   // When the selected entry is deleted, the one that takes its index shows.
@@ -38,8 +40,8 @@ export function AlbumViewerScreen({
   const isEmpty = entries.length === 0;
 
   useEffect(() => {
-    if (isEmpty) navigation.goBack();
-  }, [isEmpty, navigation]);
+    if (isEmpty && isFocused) navigation.goBack();
+  }, [isEmpty, isFocused, navigation]);
 
   function selectIndex(nextIndex: number): void {
     const nextEntry = entries[nextIndex];
@@ -79,7 +81,7 @@ export function AlbumViewerScreen({
 
   return (
     <ThemeProvider appearance="dark">
-      <StatusBar barStyle="light-content" />
+      {isFocused && <StatusBar barStyle="light-content" />}
       <Screen isScrollable={false} header={header} footer={footer} contentStyle={styles.content}>
         {entry && (
           <View style={styles.stage}>
@@ -89,7 +91,7 @@ export function AlbumViewerScreen({
               index={index}
               onIndexChange={selectIndex}
             />
-            {entry.kind === "video" && <VideoOverlay key={entry.id} entry={entry} />}
+            {isFocused && entry.kind === "video" && <VideoOverlay key={entry.id} entry={entry} />}
           </View>
         )}
         {entry?.upload && (

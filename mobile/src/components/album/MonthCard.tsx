@@ -1,0 +1,94 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useTheme } from "../../contexts/ThemeContext";
+import { type AlbumMonth, formatEntryCount } from "../../domain/album";
+import { formatDate, formatDuration } from "../../domain/format";
+import { radius, sizes, spacing } from "../../theme";
+import { AppText } from "../common/AppText";
+import { Icon } from "../common/Icon";
+import { ProgressBar } from "../common/ProgressBar";
+import { SpringPressable } from "../common/SpringPressable";
+import { Thumbnail } from "./Thumbnail";
+import { TileBadge } from "./TileBadge";
+
+interface MonthCardProps {
+  summary: AlbumMonth;
+  /** The highest focus time of the year, which fills the bar. */
+  maxFocusMinutes: number;
+  isUpcoming: boolean;
+  onPress(): void;
+}
+
+/** A month without activity is only its name, so that a row of them takes little height. */
+export function MonthCard({
+  summary: { month, cover, entryCount, focusMinutes },
+  maxFocusMinutes,
+  isUpcoming,
+  onPress,
+}: MonthCardProps): ReactNode {
+  const { colors } = useTheme();
+  const shortName = formatDate(month, "MMM");
+  const focusTime = formatDuration(focusMinutes);
+  const buttonProps = {
+    "aria-label": `${formatDate(month, "MMMM")}, ${formatEntryCount(entryCount)}, ${focusTime} of focus`,
+    disabled: isUpcoming,
+    onPress,
+  };
+
+  if (!cover && focusMinutes === 0) {
+    return (
+      <SpringPressable
+        {...buttonProps}
+        style={[styles.card, styles.inactiveCard, { backgroundColor: colors.surfaceMuted }]}>
+        <AppText variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.5}>
+          {shortName}
+        </AppText>
+      </SpringPressable>
+    );
+  }
+  return (
+    <SpringPressable {...buttonProps} style={[styles.card, { backgroundColor: colors.surface }]}>
+      <View style={[styles.cover, { backgroundColor: colors.primaryContainer }]}>
+        {cover ? (
+          <>
+            <Thumbnail entry={cover} />
+            <View style={styles.count}>
+              <TileBadge label={String(entryCount)} icon="images" />
+            </View>
+          </>
+        ) : (
+          <Icon name="leaf" size={26} color="accent" />
+        )}
+      </View>
+      <View aria-hidden style={styles.details}>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={1.5}>
+          {shortName}
+        </AppText>
+        <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.5}>
+          {focusTime}
+        </AppText>
+        <ProgressBar
+          label="Focus time"
+          progress={focusMinutes / maxFocusMinutes}
+          style={styles.bar}
+        />
+      </View>
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: spacing.xs, borderRadius: radius.field + spacing.xs },
+  inactiveCard: { alignItems: "center", justifyContent: "center", minHeight: sizes.touchTarget },
+  cover: {
+    alignItems: "center",
+    justifyContent: "center",
+    aspectRatio: 1.2,
+    borderRadius: radius.field,
+    overflow: "hidden",
+  },
+  count: { position: "absolute", left: 6, bottom: 6 },
+  details: { padding: 6 },
+  bar: { height: 5, marginTop: spacing.xs, marginBottom: 2 },
+});
