@@ -10,7 +10,7 @@ export interface FullAccount {
 }
 
 /** The five completed sessions that an insight needs. */
-export function buildRecentSessions(): TestRow[] {
+function buildRecentSessions(): TestRow[] {
   return [1, 2, 3, 4, 5].map(dayCount => {
     const endMs = Date.now() - dayCount * 24 * 60 * 60 * 1000;
     return buildFocusSession({

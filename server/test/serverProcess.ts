@@ -42,8 +42,10 @@ export async function startServerProcess(
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, entry, {
     ...buildProcessOptions(storage, environment),
-    stdio: ["ignore", "pipe", "inherit"],
+    stdio: ["ignore", "pipe", "pipe"],
   });
+  // An inherited stderr would keep the test runner waiting for a child that outlives its test.
+  child.stderr.pipe(process.stderr);
   const exit = once(child, "exit");
   const lines = createInterface(child.stdout);
   const [firstLine] = await Promise.race([once(lines, "line"), exit]);

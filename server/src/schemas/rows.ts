@@ -193,7 +193,7 @@ export const reminderFireSchema = z
   })
   .meta({ id: "ReminderFire" });
 
-export const slotSchema = z
+const slotSchema = z
   .object({ weekday: weekdaySchema, hour: createIntegerSchema(0, 23) })
   .meta({ id: "Slot" });
 

@@ -2,7 +2,7 @@ import type { Queryable } from "../db/pool.js";
 import type { SyncedRow } from "./collection.js";
 
 /** iOS monitors at most 20 regions per app. */
-export const MAX_PLACE_REMINDERS = 20;
+const MAX_PLACE_REMINDERS = 20;
 
 interface StoredReminder {
   id: string;

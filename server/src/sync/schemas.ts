@@ -3,7 +3,7 @@ import { uuidSchema } from "../schemas/primitives.js";
 import { tombstoneSchema } from "../schemas/rows.js";
 import { collections, usersCollection } from "./collections.js";
 
-export const MAX_CHANGES_PER_REQUEST = 500;
+const MAX_CHANGES_PER_REQUEST = 500;
 export const MAX_ROWS_PER_RESPONSE = 2_000;
 
 const syncCursorSchema = z.int().min(0);
