@@ -32,25 +32,72 @@
   }
 }
 
-* { box-sizing: border-box; margin: 0; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
 
 body {
   background: var(--background);
   color: var(--text);
-  font: 600 1rem/1.45 Nunito, system-ui, sans-serif;
+  font:
+    600 1rem/1.45 Nunito,
+    system-ui,
+    sans-serif;
 }
 
-main { display: grid; gap: 12px; max-width: 460px; margin: auto; padding: 32px 20px 48px; }
-header { display: grid; justify-items: center; gap: 6px; margin-bottom: 8px; text-align: center; }
-header img { padding: 12px; border-radius: 50%; background: var(--primary-container); }
-h1 { font-size: 1.875rem; font-weight: 900; line-height: 1.2; }
-h2 { font-size: 1rem; font-weight: 800; }
-p, ul { color: var(--text-secondary); }
-ul { padding-left: 20px; }
+main {
+  display: grid;
+  gap: 12px;
+  max-width: 460px;
+  margin: auto;
+  padding: 32px 20px 48px;
+}
+header {
+  display: grid;
+  justify-items: center;
+  gap: 6px;
+  margin-bottom: 8px;
+  text-align: center;
+}
+header img {
+  padding: 12px;
+  border-radius: 50%;
+  background: var(--primary-container);
+}
+h1 {
+  font-size: 1.875rem;
+  font-weight: 900;
+  line-height: 1.2;
+}
+h2 {
+  font-size: 1rem;
+  font-weight: 800;
+}
+p,
+ul {
+  color: var(--text-secondary);
+}
+ul {
+  padding-left: 20px;
+}
 
-.brand { color: var(--primary); font-weight: 800; }
-.card { display: grid; gap: 12px; padding: 16px; border-radius: 24px; background: var(--surface); }
-.field { display: grid; gap: 4px; font-weight: 800; }
+.brand {
+  color: var(--primary);
+  font-weight: 800;
+}
+.card {
+  display: grid;
+  gap: 12px;
+  padding: 16px;
+  border-radius: 24px;
+  background: var(--surface);
+}
+.field {
+  display: grid;
+  gap: 4px;
+  font-weight: 800;
+}
 
 .field input {
   width: 100%;
@@ -64,10 +111,29 @@ ul { padding-left: 20px; }
   font-weight: 600;
 }
 
-.confirmation { display: flex; align-items: center; gap: 12px; min-height: 48px; }
-.confirmation input { flex: none; width: 24px; height: 24px; accent-color: var(--primary); }
-.error { padding: 12px 16px; border-radius: 16px; background: var(--error-container); color: var(--error); }
-.note { padding: 0 16px; font-size: 0.875rem; text-align: center; }
+.confirmation {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 48px;
+}
+.confirmation input {
+  flex: none;
+  width: 24px;
+  height: 24px;
+  accent-color: var(--primary);
+}
+.error {
+  padding: 12px 16px;
+  border-radius: 16px;
+  background: var(--error-container);
+  color: var(--error);
+}
+.note {
+  padding: 0 16px;
+  font-size: 0.875rem;
+  text-align: center;
+}
 
 button {
   min-height: 56px;
@@ -80,5 +146,10 @@ button {
   cursor: pointer;
 }
 
-button:active { opacity: 0.85; }
-:focus-visible { outline: 3px solid var(--primary); outline-offset: 2px; }
+button:active {
+  opacity: 0.85;
+}
+:focus-visible {
+  outline: 3px solid var(--primary);
+  outline-offset: 2px;
+}
