@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState, useSyncExternalStore } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+} from "react";
 import { useSharedValue, withSpring, withTiming, type SharedValue } from "react-native-reanimated";
 
 import { springConfig } from "../../theme";
@@ -15,17 +22,23 @@ const NATIVE_DISMISSAL_MS = 80;
 
 // iOS refuses to present a modal while a sibling is on screen, so an entry waits for any exit.
 let exitingModalCount = 0;
-let presentedModalCount = 0;
-const countListeners = new Set<() => void>();
+// Updated before the render, so that of two entries that are due together the second sees the first.
+const presentedModalIds = new Set<string>();
+const presentationListeners = new Set<() => void>();
 
-function addToPresentedCount(increment: number): void {
-  presentedModalCount += increment;
-  countListeners.forEach(notifyListener => notifyListener());
+function recordPresentation(modalId: string, isPresented: boolean): void {
+  if (isPresented) presentedModalIds.add(modalId);
+  else presentedModalIds.delete(modalId);
+  presentationListeners.forEach(notifyListener => notifyListener());
 }
 
-function subscribeToPresentedCount(listener: () => void): () => void {
-  countListeners.add(listener);
-  return () => countListeners.delete(listener);
+function subscribeToPresentations(listener: () => void): () => void {
+  presentationListeners.add(listener);
+  return () => presentationListeners.delete(listener);
+}
+
+function isBlockedByOtherModal(modalId: string): boolean {
+  return presentedModalIds.size > 0 && !presentedModalIds.has(modalId);
 }
 
 /** With `isDeferrable`, the entry also waits for modals that are not exiting. */
@@ -34,20 +47,17 @@ export function useModalTransition(
   onDismissed?: () => void,
   isDeferrable: boolean = false,
 ): ModalTransition {
+  const modalId = useId();
   const [isPresented, setIsPresented] = useState(false);
   const progress = useSharedValue(0);
   const notifyDismissed = useEffectEvent(() => onDismissed?.());
   const isExiting = isPresented && !isVisible;
   const isDeferred = useSyncExternalStore(
-    subscribeToPresentedCount,
-    () => isDeferrable && !isPresented && presentedModalCount > 0,
+    subscribeToPresentations,
+    () => isDeferrable && isBlockedByOtherModal(modalId),
   );
 
-  useEffect(() => {
-    if (!isPresented) return;
-    addToPresentedCount(1);
-    return () => addToPresentedCount(-1);
-  }, [isPresented]);
+  useEffect(() => () => recordPresentation(modalId, false), [modalId]);
 
   // A layout effect, so that it precedes the entry effect of a modal that opens in the same render.
   useLayoutEffect(() => {
@@ -55,6 +65,7 @@ export function useModalTransition(
     exitingModalCount += 1;
     progress.set(withTiming(0, { duration: EXIT_DURATION_MS }));
     const timeout = setTimeout(() => {
+      recordPresentation(modalId, false);
       setIsPresented(false);
       setTimeout(() => notifyDismissed(), NATIVE_DISMISSAL_MS);
     }, EXIT_DURATION_MS);
@@ -62,18 +73,20 @@ export function useModalTransition(
       exitingModalCount -= 1;
       clearTimeout(timeout);
     };
-  }, [isExiting, progress]);
+  }, [isExiting, modalId, progress]);
 
   useEffect(() => {
     if (!isVisible || isDeferred) return;
     const delayMs =
       exitingModalCount > 0 || isDeferrable ? EXIT_DURATION_MS + NATIVE_DISMISSAL_MS : 0;
     const timeout = setTimeout(() => {
+      if (isDeferrable && isBlockedByOtherModal(modalId)) return;
+      recordPresentation(modalId, true);
       setIsPresented(true);
       progress.set(withSpring(1, { ...springConfig, dampingRatio: 1 }));
     }, delayMs);
     return () => clearTimeout(timeout);
-  }, [isVisible, isDeferrable, isDeferred, progress]);
+  }, [isVisible, isDeferrable, isDeferred, modalId, progress]);
 
   return { isPresented, progress };
 }
