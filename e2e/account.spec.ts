@@ -33,14 +33,14 @@ test("A new account opens on Focus", async ({ page }) => {
   await launchApp(page);
 
   await getButton(page, "Create account").click();
-  await getField(page, "Name").fill("Sam");
+  await getField(page, "Name").fill("Test account");
   await getField(page, "Email").fill(email);
   await getField(page, "Password").fill(password);
   await getButton(page, "Create account").click();
 
   await expect(page.getByRole("heading", { name: "Focus", exact: true })).toBeVisible();
   expect((await signIn({ email, password })).user).toMatchObject({
-    displayName: "Sam",
+    displayName: "Test account",
     timezone: "Europe/Berlin",
   });
 });
@@ -165,7 +165,7 @@ test("Account deletion", async ({ page, account }) => {
   await submitSignIn(page, account);
   await expect(page.getByText("Sign-in failed, try again")).toBeVisible();
   await getButton(page, "Create account").click();
-  await getField(page, "Name").fill("Sam");
+  await getField(page, "Name").fill("Test account");
   await getButton(page, "Create account").click();
 
   await getButton(page, "Stats").click();

@@ -21,7 +21,7 @@ test("Sign-in", async ({ page, account }) => {
 test("Create account", async ({ page, account }) => {
   await launchApp(page);
   await getButton(page, "Create account").click();
-  await getField(page, "Name").fill("Sam");
+  await getField(page, "Name").fill("Test account");
   await captureScreen(page, "account-create");
 
   await getField(page, "Email").fill(account.email);

@@ -75,10 +75,10 @@ export function signIn({ email, password }: Credentials): Promise<AuthSession> {
 }
 
 export function generateCredentials(): Credentials {
-  return { email: `sam.${randomUUID().slice(0, 8)}@example.com`, password: "correct horse" };
+  return { email: `test.${randomUUID().slice(0, 8)}@example.com`, password: "correct horse" };
 }
 
-export async function createAccount(displayName = "Sam"): Promise<Account> {
+export async function createAccount(displayName = "Test account"): Promise<Account> {
   const credentials = generateCredentials();
   const { token, user } = await sendRequest<AuthSession>("POST", "/v1/auth/sign-up", {
     body: { ...credentials, displayName, timezone: "Europe/Berlin" },

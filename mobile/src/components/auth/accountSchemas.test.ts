@@ -1,6 +1,10 @@
 import { createAccountSchema, resetPasswordSchema } from "./accountSchemas";
 
-const ACCOUNT = { displayName: "Sam", email: "sam@example.com", password: "correct horse" };
+const ACCOUNT = {
+  displayName: "Test account",
+  email: "test@example.com",
+  password: "correct horse",
+};
 
 function isAccepted(fields) {
   return createAccountSchema.safeParse({ ...ACCOUNT, ...fields }).success;
@@ -11,7 +15,7 @@ test.each(["sam+focus@example.co.uk", "o'neil@example.com", "jörg@münchen.exam
   email => expect(isAccepted({ email })).toBe(true),
 );
 
-test.each(["", "sam", "sam@example", "sam@example,com", "sam @example.com", "sam@example..com"])(
+test.each(["", "sam", "test@example", "sam@example,com", "sam @example.com", "sam@example..com"])(
   "the email '%s' is refused",
   email => expect(isAccepted({ email })).toBe(false),
 );

@@ -15,7 +15,11 @@ async function openCreateAccount(options = {}) {
   return phone;
 }
 
-async function submitAccount(name = "Sam", email = TEST_EMAIL, password = "correct horse") {
+async function submitAccount(
+  name = "Test account",
+  email = TEST_EMAIL,
+  password = "correct horse",
+) {
   await typeByLabel("Name", name);
   await typeByLabel("Email", email);
   await typeByLabel("Password", password);
@@ -25,16 +29,18 @@ async function submitAccount(name = "Sam", email = TEST_EMAIL, password = "corre
 test("the account gets the trimmed name and the phone's time zone", async () => {
   const { api } = await openCreateAccount({ timeZone: "Asia/Seoul" });
 
-  await submitAccount("  Sam ");
+  await submitAccount("  Test account ");
 
   await screen.findByRole("heading", { name: "Focus" });
-  expect(api.listRows("users")).toMatchObject([{ displayName: "Sam", timezone: "Asia/Seoul" }]);
+  expect(api.listRows("users")).toMatchObject([
+    { displayName: "Test account", timezone: "Asia/Seoul" },
+  ]);
 });
 
 test("each invalid field shows its error", async () => {
   await openCreateAccount();
 
-  await submitAccount(" ", "sam@example", "short");
+  await submitAccount(" ", "test@example", "short");
 
   expect(await screen.findByText("Enter your name")).toBeOnTheScreen();
   expect(screen.getByText("Enter an email like name@example.com")).toBeOnTheScreen();
@@ -57,12 +63,12 @@ test("a failed request keeps what was typed", async () => {
   await submitAccount();
 
   expect(await screen.findByText("Couldn't create your account")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Sam");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Test account");
 });
 
 test("going back asks before typed text is lost", async () => {
   await openCreateAccount();
-  await typeByLabel("Name", "Sam");
+  await typeByLabel("Name", "Test account");
 
   await pressByRole("button", "Back");
 
