@@ -14,10 +14,7 @@ import {
   syncApp,
 } from "./support/phone";
 
-test.beforeEach(async ({ page, account }) => {
-  await launchApp(page, { account, time: "2027-01-11T09:00:00+01:00" });
-  await startAttack(page, { title: "Finish the slides", totalMinutes: 60, blockCount: 3 });
-});
+const TIME = "2027-01-11T09:00:00+01:00";
 
 function isAlarmPlaying(page: Page): Promise<boolean> {
   return page.evaluate(() => window.preview.fakes.sounds.isAlarmPlaying);
@@ -29,52 +26,82 @@ async function getServerBlocks(page: Page, account: Account): Promise<Row<"attac
   return blocks.sort((first, second) => first.index - second.index);
 }
 
-test("Replanning", async ({ page, account }) => {
-  expect((await getServerBlocks(page, account)).map(block => block.minutes)).toEqual([20, 20, 20]);
+test.describe("a 60-minute run of three blocks", () => {
+  test.beforeEach(async ({ page, account }) => {
+    await launchApp(page, { account, time: TIME });
+    await startAttack(page, { title: "Finish the slides", totalMinutes: 60, blockCount: 3 });
+  });
 
-  await page.clock.fastForward("20:00");
-  await expect.poll(() => isAlarmPlaying(page)).toBe(true);
-  await answerPrompt(page, "Not yet");
+  test("Replanning", async ({ page, account }) => {
+    expect((await getServerBlocks(page, account)).map(block => block.minutes)).toEqual([
+      20, 20, 20,
+    ]);
 
-  await expect(page.getByText("Pip reworked the rest")).toBeVisible();
-  expect(await isAlarmPlaying(page)).toBe(false);
-  const [missedBlock, ...remainingBlocks] = await getServerBlocks(page, account);
-  const remainingMinutes = remainingBlocks.map(block => block.minutes);
-  expect(missedBlock).toMatchObject({ minutes: 20, state: "missed" });
-  expect(remainingMinutes.reduce((total, minutes) => total + minutes)).toBe(40);
-  expect(Math.min(...remainingMinutes)).toBeGreaterThanOrEqual(5);
+    await page.clock.fastForward("20:00");
+    await expect.poll(() => isAlarmPlaying(page)).toBe(true);
+    await answerPrompt(page, "Not yet");
+
+    await expect(page.getByText("Pip reworked the rest")).toBeVisible();
+    expect(await isAlarmPlaying(page)).toBe(false);
+    const [missedBlock, ...remainingBlocks] = await getServerBlocks(page, account);
+    const remainingMinutes = remainingBlocks.map(block => block.minutes);
+    expect(missedBlock).toMatchObject({ minutes: 20, state: "missed" });
+    expect(remainingMinutes.reduce((total, minutes) => total + minutes)).toBe(40);
+    expect(Math.min(...remainingMinutes)).toBeGreaterThanOrEqual(5);
+  });
+
+  test("a malformed replan keeps the earlier blocks", async ({ page, account }) => {
+    await setAiMode(page, "malformed");
+    await page.clock.fastForward("20:00");
+    await answerPrompt(page, "Not yet");
+
+    await expect(page.getByText("Couldn't generate, try again")).toBeVisible();
+    expect(await getServerBlocks(page, account)).toMatchObject([
+      { minutes: 20, state: "missed" },
+      { minutes: 20, state: "active" },
+      { minutes: 20, state: "pending" },
+    ]);
+  });
+
+  test("a block that ends on a locked phone notifies, and asks after a relaunch", async ({
+    page,
+  }) => {
+    await setForeground(page, false);
+    await page.clock.fastForward("20:00");
+    await expect.poll(() => getDeliveredNotifications(page)).toMatchObject([{ kind: "alarm" }]);
+
+    await relaunchApp(page, "2027-01-11T09:23:00+01:00");
+    await expect(page.getByText("Time's up for this block")).toBeVisible();
+  });
+
+  test("the question opens over another tab", async ({ page }) => {
+    await getButton(page, "Minimize").click();
+    await openTab(page, "Me");
+    await page.clock.fastForward("20:00");
+    await answerPrompt(page, "Done");
+
+    await openTab(page, "Focus");
+    await expect(page.getByText("Block 2 of 3")).toBeVisible();
+  });
 });
 
-test("a malformed replan keeps the earlier blocks", async ({ page, account }) => {
-  await setAiMode(page, "malformed");
-  await page.clock.fastForward("20:00");
-  await answerPrompt(page, "Not yet");
-
-  await expect(page.getByText("Couldn't generate, try again")).toBeVisible();
-  expect(await getServerBlocks(page, account)).toMatchObject([
-    { minutes: 20, state: "missed" },
-    { minutes: 20, state: "active" },
-    { minutes: 20, state: "pending" },
-  ]);
-});
-
-test("a block that ends on a locked phone notifies, and asks after a relaunch", async ({
+test("a 120-character title and a 240-minute block fit 320 dp at font scale 2", async ({
   page,
+  account,
 }) => {
-  await setForeground(page, false);
-  await page.clock.fastForward("20:00");
-  await expect.poll(() => getDeliveredNotifications(page)).toMatchObject([{ kind: "alarm" }]);
+  await launchApp(page, { account, time: TIME });
+  await startAttack(page, {
+    title: "Write the report ".repeat(8).slice(0, 120),
+    totalMinutes: 480,
+    blockCount: 2,
+  });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.evaluate(() => window.preview.setFontScale(2));
 
-  await relaunchApp(page, "2027-01-11T09:23:00+01:00");
-  await expect(page.getByText("Time's up for this block")).toBeVisible();
-});
-
-test("the question opens over another tab", async ({ page }) => {
-  await getButton(page, "Minimize").click();
-  await openTab(page, "Me");
-  await page.clock.fastForward("20:00");
-  await answerPrompt(page, "Done");
-
-  await openTab(page, "Focus");
-  await expect(page.getByText("Block 2 of 3")).toBeVisible();
+  const clock = page.getByRole("timer");
+  await expect(clock).toBeInViewport({ ratio: 1 });
+  expect(await clock.evaluate(element => element.scrollWidth - element.clientWidth)).toBe(0);
+  for (const name of ["Minimize", "Stop time-attack", "Done", "Pause"]) {
+    await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
+  }
 });

@@ -1,5 +1,4 @@
 import { type BlockDraft, createRun, type Run } from "../../src/domain/blocks";
-import type { TestPhone } from "./testPhone";
 
 export const RUN_START = Date.parse("2027-01-11T09:00+01:00");
 
@@ -16,12 +15,4 @@ export function buildRun(minutesList: number[] = [20, 20, 20]): Run {
   const ids = { id: "6f1c1a52-7a0e-4a53-9a43-0d5c4b7e2f10", taskId: null, goalId: null };
   const blocks = buildBlocks(minutesList);
   return createRun({ ...ids, kind: "attack", title: "Finish the slides", blocks }, RUN_START);
-}
-
-/** Makes the server answer every replan with `blocks`, or never when `blocks` is null. */
-export function replyToReplan(phone: TestPhone, blocks: BlockDraft[] | null): void {
-  phone.api.interceptRequests((request, forward) => {
-    if (request.route !== "POST /v1/ai/replan") return forward();
-    return blocks ? { status: 200, body: { blocks } } : new Promise(() => undefined);
-  });
 }

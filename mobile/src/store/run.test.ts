@@ -1,12 +1,11 @@
 import { buildBlocks, RUN_START } from "../../dev/testing/runs";
+import { playNewRoutine } from "../../dev/testing/runSteps";
 import { createSignedInPhone } from "../../dev/testing/testPhone";
-import { readTasksInRange } from "../database/tasks";
 import { applyReplan, missBlock } from "../domain/attack";
 import { ALARM_TIMEOUT_MS, cancelRun } from "../domain/blocks";
 import { MINUTE_MS } from "../domain/dates";
 import { signOut } from "./auth";
 import { requestReconcile } from "./notifications";
-import { saveRoutine } from "./routines";
 import { endActiveBlock, startAttack, startRoutine, undoRunCancellation, updateRun } from "./run";
 import { startSession } from "./timer";
 
@@ -109,6 +108,14 @@ describe("a time-attack's rows", () => {
     expect(listBlockRows(secondPhone).map(block => block.minutes)).toEqual([20, 10, 15, 5, 5, 5]);
   });
 
+  test("name the goal that the run is for", async () => {
+    const phone = await createSignedInPhone();
+    const goalId = phone.services.device.generateId();
+    phone.dispatch(startAttack({ title: "Learn guitar", goalId }, buildBlocks([10, 10])));
+
+    expect(phone.listRows("attackRuns")).toMatchObject([{ goalId, taskId: null }]);
+  });
+
   test("show no active block after a cancellation", async () => {
     const phone = await createRunningPhone();
     phone.dispatch(updateRun(cancelRun));
@@ -172,18 +179,7 @@ describe("one clock at a time", () => {
 describe("a routine", () => {
   async function createPlayingPhone() {
     const phone = await createSignedInPhone();
-    const draft = {
-      title: "Morning",
-      weekdays: [1],
-      startTime: null,
-      remind: false,
-      paused: false,
-    };
-    phone.dispatch(
-      saveRoutine(phone.services.device.generateId(), { ...draft, steps: buildBlocks([1, 2]) }),
-    );
-    const [day] = readTasksInRange(phone.services.database, "2027-01-11", "2027-01-12");
-    phone.dispatch(startRoutine(day));
+    playNewRoutine(phone, [1, 2]);
     return phone;
   }
 

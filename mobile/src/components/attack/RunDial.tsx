@@ -27,7 +27,7 @@ interface RunDialProps {
 
 const MIN_SIZE = 190;
 const MAX_SIZE = 300;
-/** From this font scale on the titles follow the ring, which they would push out of view. */
+/** From this font scale on the ring comes first and the run's title last, to keep the time in view. */
 const LARGE_FONT_SCALE = 1.5;
 
 /** What to do now, the time left for it, and how much of the run follows. */
@@ -39,6 +39,8 @@ export function RunDial({ run, isCompact = false }: RunDialProps): ReactNode {
     Math.min(MAX_SIZE, Math.max(MIN_SIZE, height * (isCompact ? 0.27 : 0.34))),
   );
 
+  const orderStyle = fontScale >= LARGE_FONT_SCALE && styles.reversed;
+
   const isPaused = run.phase === "running" && run.countdown.isPaused;
   // In the other phases Pip is on the sheet.
   const hasMascot = run.phase === "running";
@@ -47,8 +49,8 @@ export function RunDial({ run, isCompact = false }: RunDialProps): ReactNode {
 
   return (
     <View style={styles.dial}>
-      <View style={[styles.dial, fontScale >= LARGE_FONT_SCALE && styles.ringFirst]}>
-        <View>
+      <View style={[styles.dial, orderStyle]}>
+        <View style={orderStyle}>
           <AppText variant="caption" color="textSecondary" isCentered>
             {run.title}
           </AppText>
@@ -98,7 +100,7 @@ export function RunDial({ run, isCompact = false }: RunDialProps): ReactNode {
 
 const styles = StyleSheet.create({
   dial: { gap: spacing.lg },
-  ringFirst: { flexDirection: "column-reverse" },
+  reversed: { flexDirection: "column-reverse" },
   ringContent: { alignItems: "center" },
   progress: { gap: spacing.sm },
   captions: {

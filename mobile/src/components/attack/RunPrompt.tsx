@@ -18,6 +18,7 @@ import { useActiveRun } from "../../hooks/useRun";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { endActiveBlock, type RunTransition, updateRun } from "../../store/run";
 import { radius, spacing } from "../../theme";
+import { useAddMediaFlow } from "../album/AddMediaContext";
 import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
@@ -111,7 +112,9 @@ export function RunPrompt(): ReactNode {
   useReplan(run);
   useKeepAwake(isAlarmPlaying || run?.phase === "replanning" || run?.countdown.isPaused === false);
 
-  const isVisible = run !== null && run.phase !== "running";
+  // iOS does not present a modal over the system camera or photo picker.
+  const isAddingMedia = useAddMediaFlow().isActive;
+  const isVisible = run !== null && run.phase !== "running" && !isAddingMedia;
   // The sheet keeps its content while it slides out.
   const [shownRun, setShownRun] = useState<Run | null>(null);
   if (isVisible && run !== shownRun) setShownRun(run);

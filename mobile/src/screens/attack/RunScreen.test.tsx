@@ -2,13 +2,12 @@ import { act, screen, userEvent, waitFor, within } from "@testing-library/react-
 
 import { advanceClock, pressByRole, renderApp } from "../../../dev/testing/renderApp";
 import { buildTask } from "../../../dev/testing/rows";
-import { buildBlocks, replyToReplan, RUN_START } from "../../../dev/testing/runs";
+import { buildBlocks, RUN_START } from "../../../dev/testing/runs";
+import { playNewRoutine, replyToReplan } from "../../../dev/testing/runSteps";
 import { createSignedInPhone } from "../../../dev/testing/testPhone";
-import { readTasksInRange } from "../../database/tasks";
 import { ALARM_TIMEOUT_MS } from "../../domain/blocks";
 import { MINUTE_MS } from "../../domain/dates";
-import { saveRoutine } from "../../store/routines";
-import { startAttack, startRoutine } from "../../store/run";
+import { startAttack } from "../../store/run";
 
 const QUESTION = "Time's up for this block";
 
@@ -165,18 +164,7 @@ test("the screen stays awake during a run, until an alarm goes unanswered", asyn
 describe("the routine player", () => {
   async function openPlayer() {
     const phone = await createSignedInPhone();
-    const draft = {
-      title: "Morning",
-      weekdays: [1],
-      startTime: null,
-      remind: false,
-      paused: false,
-    };
-    phone.dispatch(
-      saveRoutine(phone.services.device.generateId(), { ...draft, steps: buildBlocks([1, 10, 5]) }),
-    );
-    const [day] = readTasksInRange(phone.services.database, "2027-01-11", "2027-01-12");
-    phone.dispatch(startRoutine(day));
+    playNewRoutine(phone, [1, 10, 5]);
     await renderApp(phone);
     await pressByRole("button", "Open routine");
   }

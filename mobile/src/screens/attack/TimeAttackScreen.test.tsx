@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { pressByRole, renderApp } from "../../../dev/testing/renderApp";
 import { buildTask, storeTasks } from "../../../dev/testing/rows";
-import { buildBlocks, replyToReplan, RUN_START } from "../../../dev/testing/runs";
+import { buildBlocks, RUN_START } from "../../../dev/testing/runs";
+import { replyToReplan } from "../../../dev/testing/runSteps";
 import { createSignedInPhone } from "../../../dev/testing/testPhone";
 import { startSession } from "../../store/timer";
 
