@@ -10,15 +10,19 @@ function isAccepted(fields) {
   return createAccountSchema.safeParse({ ...ACCOUNT, ...fields }).success;
 }
 
-test.each(["sam+focus@example.co.uk", "o'neil@example.com", "jörg@münchen.example"])(
+test.each(["test+focus@example.co.uk", "o'neil@example.com", "jörg@münchen.example"])(
   "the email %s is accepted",
   email => expect(isAccepted({ email })).toBe(true),
 );
 
-test.each(["", "sam", "test@example", "sam@example,com", "sam @example.com", "sam@example..com"])(
-  "the email '%s' is refused",
-  email => expect(isAccepted({ email })).toBe(false),
-);
+test.each([
+  "",
+  "test",
+  "test@example",
+  "test@example,com",
+  "test @example.com",
+  "test@example..com",
+])("the email '%s' is refused", email => expect(isAccepted({ email })).toBe(false));
 
 test.each([
   [7, false],
