@@ -20,7 +20,6 @@ export function migrateDatabase(database: Database): void {
   }
 }
 
-/** Empties every table, then rewrites the file so that no deleted text stays in free pages. */
 export function clearDatabase(database: Database): void {
   // The triggers bring lifetime_totals back to zero.
   const tables = database.selectAll<{ name: string }>(
@@ -30,5 +29,9 @@ export function clearDatabase(database: Database): void {
   database.runTransaction(() => {
     for (const { name } of tables) database.executeStatement(`DELETE FROM ${name}`);
   });
+}
+
+/** Rewrites the file and empties the write-ahead log, so that no deleted text stays in either. */
+export function compactDatabase(database: Database): void {
   database.executeScript("VACUUM; PRAGMA wal_checkpoint(TRUNCATE)");
 }

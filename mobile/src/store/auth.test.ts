@@ -5,6 +5,10 @@ import { startSession } from "./timer";
 
 const getAuthStatus = phone => phone.getState().auth.status;
 
+function throwDiskFull() {
+  throw new Error("database or disk is full");
+}
+
 beforeEach(() => jest.useFakeTimers());
 
 async function createExpiredPhone() {
@@ -29,6 +33,16 @@ test("a token left in the keychain by an earlier installation is deleted at laun
   phone.relaunchApp();
 
   expect(await phone.services.secureStorage.getToken()).toBeNull();
+});
+
+test("a row that a closing screen writes after sign-out never reaches the next user", async () => {
+  const phone = await createSignedInPhone();
+  await phone.dispatch(signOut());
+  storeTasks(phone, [buildTask()]);
+
+  await phone.signUp("other@example.com");
+
+  expect(phone.api.listRows("tasks")).toEqual([]);
 });
 
 describe("after the token expired", () => {
@@ -72,6 +86,37 @@ describe("signing out", () => {
     await jest.advanceTimersByTimeAsync(0);
 
     expect(phone.api.requests.at(-1)).toMatchObject({ route: "POST /v1/auth/sign-out", token });
+  });
+
+  test("works when the keychain is unreadable", async () => {
+    const phone = await createSignedInPhone();
+    jest.spyOn(phone.services.secureStorage, "getToken").mockRejectedValue(new Error("Locked"));
+
+    await phone.dispatch(signOut());
+
+    expect(getAuthStatus(phone)).toBe("signedOut");
+  });
+
+  test("completes when the disk is too full to compact the database", async () => {
+    const phone = await createSignedInPhone();
+    jest.spyOn(phone.services.database, "executeScript").mockImplementation(throwDiskFull);
+
+    await phone.dispatch(signOut());
+
+    expect(getAuthStatus(phone)).toBe("signedOut");
+    expect(await phone.services.secureStorage.getToken()).toBeNull();
+  });
+
+  test("says so, and keeps the token valid, when the rows cannot be deleted", async () => {
+    const phone = await createSignedInPhone();
+    jest.spyOn(phone.services.database, "runTransaction").mockImplementationOnce(throwDiskFull);
+
+    await phone.dispatch(signOut());
+    await jest.advanceTimersByTimeAsync(0);
+    await phone.synchronize();
+
+    expect(getAuthStatus(phone)).toBe("signedIn");
+    expect(phone.getState().interface.message).toMatch("Couldn't sign out");
   });
 
   test("discards a sync reply that arrives afterwards", async () => {

@@ -2,20 +2,21 @@ import { getAuthHeaders, type TokenRefusal } from "../api/client";
 import { type AuthSession, deleteMe, signOut as revokeToken } from "../api/generated";
 import { authStatusValue, readUser } from "../database/account";
 import { putRows } from "../database/rows";
-import { clearDatabase } from "../database/schema";
+import { clearDatabase, compactDatabase } from "../database/schema";
 import { reportedTimeZoneValue } from "../sync/timeZone";
 import { authStatusChanged } from "./authSlice";
 import { accountCleared } from "./events";
+import { messageChanged } from "./interfaceSlice";
 import { requestSync } from "./sync";
 import type { AppThunk } from "./types";
 
 /**
- * Removes what an account leaves outside the database. It also runs on every signed-out launch,
+ * Removes what an account leaves besides its rows. It also runs on every signed-out launch,
  * which finishes an interrupted clearing and drops a keychain item that outlived a reinstall.
  */
 export function clearDeviceData(): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { services }) => {
-    const { files, geofence, notifications, secureStorage } = services;
+    const { database, files, geofence, notifications, secureStorage } = services;
     const clearGeofences = async (): Promise<void> => {
       await geofence.setRegions([]);
       await geofence.acknowledgeEvents((await geofence.getEvents()).map(event => event.fireId));
@@ -24,29 +25,32 @@ export function clearDeviceData(): AppThunk<Promise<void>> {
       secureStorage.deleteToken(),
       notifications.cancelAll(),
       clearGeofences(),
-      files.deleteAll(),
+      // VACUUM needs free space, which deleting the files provides.
+      files.deleteAll().finally(() => compactDatabase(database)),
     ]);
   };
 }
 
+/** Rejects, with the phone untouched, when the rows cannot be deleted. */
 function clearAccount(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { services }) => {
+  return async (dispatch, _getState, { services }) => {
     clearDatabase(services.database);
     dispatch(accountCleared());
-    return dispatch(clearDeviceData());
+    await dispatch(clearDeviceData());
   };
 }
 
 /** Stores a sign-in. Data that waits on the phone is kept for the same user only. */
 export function completeSignIn({ token, user }: AuthSession): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { queryClient, services: { database, secureStorage } }) => {
-    const storedUser = readUser(database);
-    if (storedUser && storedUser.id !== user.id) await dispatch(clearAccount());
+    const isReturningUser = readUser(database)?.id === user.id;
+    // Also without a stored user: a picker or a prompt that outlives a sign-out writes its row late.
+    if (!isReturningUser) await dispatch(clearAccount());
 
     await secureStorage.setToken(token);
     database.runTransaction(() => {
       // The stored row of a returning user may hold an edit that is still queued.
-      if (storedUser?.id !== user.id) putRows(database, "users", [user]);
+      if (!isReturningUser) putRows(database, "users", [user]);
       reportedTimeZoneValue.write(database, user.timezone);
       authStatusValue.write(database, "signedIn");
     });
@@ -58,12 +62,17 @@ export function completeSignIn({ token, user }: AuthSession): AppThunk<Promise<v
 /** Clears the phone at once, offline too. A token that cannot be revoked expires from disuse. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api, services }) => {
-    const headers = await getAuthHeaders(services);
+    const headers = await getAuthHeaders(services).catch(() => ({}));
+    try {
+      await dispatch(clearAccount());
+    } catch {
+      dispatch(messageChanged("Couldn't sign out. Free up some storage and try again."));
+      return;
+    }
     void services.pushGateway
       .unregister()
       .finally(() => revokeToken({ client: api, headers, auth: undefined }))
       .catch(() => undefined);
-    await dispatch(clearAccount());
   };
 }
 
