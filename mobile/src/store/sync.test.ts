@@ -170,6 +170,18 @@ test("a proxy that refuses every request makes the app drop nothing", async () =
   expect(getOutboxSize(phone)).toBe(4);
 });
 
+test("a proxy that refuses one request makes the app drop nothing", async () => {
+  const phone = await createSignedInPhone();
+  phone.api.interceptRequests(() => {
+    phone.api.interceptRequests(null);
+    return { status: 404 };
+  });
+  storeTasks(phone, [buildTask()]);
+  await phone.synchronize();
+
+  expect(phone.api.listRows("tasks")).toHaveLength(1);
+});
+
 test("a row edited while its request is in flight is sent again", async () => {
   const phone = await createSignedInPhone();
   const task = buildTask();

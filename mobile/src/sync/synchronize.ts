@@ -54,6 +54,20 @@ async function exchangeChanges(context: SyncContext, entries: OutboxEntry[]): Pr
   return response.data.hasMore;
 }
 
+/**
+ * Drops a refused change only if it is at fault, and not a proxy that refuses every request or did
+ * so for a moment: a request without it must succeed, and the next one with it must be refused.
+ */
+async function retryOrDropChange(context: SyncContext, entry: OutboxEntry): Promise<void> {
+  await exchangeChanges(context, []);
+  try {
+    await exchangeChanges(context, [entry]);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    context.onStored(dropRefusedChange(context.database, entry));
+  }
+}
+
 /** Pushes the outbox and pulls every page. Rejects, keeping the outbox, when a retry is needed. */
 export async function synchronize(context: SyncContext): Promise<void> {
   const { database } = context;
@@ -73,10 +87,7 @@ export async function synchronize(context: SyncContext): Promise<void> {
         batchSize = Math.ceil(entries.length / 2);
         continue;
       }
-      // A misconfigured proxy refuses everything, and must not empty the outbox. The change is
-      // at fault only if a request without it succeeds.
-      await exchangeChanges(context, []);
-      context.onStored(dropRefusedChange(database, firstEntry));
+      await retryOrDropChange(context, firstEntry);
       batchSize = MAX_BATCH_SIZE;
       hasMore = true;
     }
