@@ -12,6 +12,10 @@ describe("a title", () => {
     expect(taskTitleSchema.parse("  Buy\r\n\tmilk\u0000 ")).toBe("Buy milk");
   });
 
+  test("loses the half of an emoji, which the API would refuse, and keeps whole ones", () => {
+    expect(taskTitleSchema.parse("\udf45Buy 🍅 \ud83c")).toBe("Buy 🍅");
+  });
+
   test("may have 120 code points", () => {
     expect(taskTitleSchema.safeParse("🍅".repeat(120)).success).toBe(true);
   });
