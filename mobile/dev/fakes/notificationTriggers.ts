@@ -1,5 +1,6 @@
 import moment from "moment-timezone";
 
+import { addDays, getLocalDate, getTimestamp, getWeekday } from "../../src/domain/dates";
 import type { PlannedNotification } from "../../src/domain/notifications/types";
 import type { PendingNotification } from "./systemState";
 
@@ -19,12 +20,11 @@ export function getNextFireTime(pending: PendingNotification, timeZone: string):
   const { notification, recurrence } = pending;
   if (!recurrence) return notification.fireAt;
 
-  const wallClock = moment.utc(recurrence.wallClock, WALL_CLOCK_FORMAT);
-  const date = moment.utc(moment.tz(recurrence.lastCheckedAt, timeZone).format("YYYY-MM-DD"));
-  for (; ; date.add(1, "day")) {
-    if (notification.recurrence === "weekly" && date.day() !== wallClock.day()) continue;
-    const localTime = `${date.format("YYYY-MM-DD")} ${wallClock.format("HH:mm:ss")}`;
-    const fireTime = moment.tz(localTime, WALL_CLOCK_FORMAT, timeZone).valueOf();
+  const [firstDate = "", time = ""] = recurrence.wallClock.split(" ");
+  for (let date = getLocalDate(recurrence.lastCheckedAt, timeZone); ; date = addDays(date, 1)) {
+    if (notification.recurrence === "weekly" && getWeekday(date) !== getWeekday(firstDate))
+      continue;
+    const fireTime = getTimestamp(date, time, timeZone);
     if (fireTime > recurrence.lastCheckedAt) return fireTime;
   }
 }

@@ -8,6 +8,7 @@ export type LocalTime = string;
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
+const UTC_DAY_MS = 24 * HOUR_MS;
 
 /** Weekday numbers in display order; 0 is Sunday. */
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
@@ -28,17 +29,21 @@ export function getLocalTime(timestamp: number, timeZone: string): LocalTime {
 
 /** A time that a clock change skips moves forward; a repeated one means its first occurrence. */
 export function getTimestamp(date: LocalDate, time: LocalTime, timeZone: string): number {
-  return moment.tz(`${date}T${time}`, timeZone).valueOf();
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) throw new RangeError(`timeZone "${timeZone}" is not in the time zone data`);
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  return wallClockMs + Math.round(zone.parse(wallClockMs) * MINUTE_MS);
 }
 
 export function getDayStart(date: LocalDate, timeZone: string): number {
   return getTimestamp(date, "00:00", timeZone);
 }
 
-// Calendar arithmetic runs in UTC, where the device's zone cannot shift a date.
+// Calendar arithmetic runs in UTC, where the device's zone cannot shift a date. The planner calls
+// `addDays` and `getWeekday` for each day of each reminder, so they avoid moment's slow parser.
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return moment.utc(date).add(dayCount, "days").format(DATE_FORMAT);
+  return toInstant(Date.parse(date) + dayCount * UTC_DAY_MS).slice(0, DATE_FORMAT.length);
 }
 
 export function addMonths(date: LocalDate, monthCount: number): LocalDate {
@@ -47,7 +52,7 @@ export function addMonths(date: LocalDate, monthCount: number): LocalDate {
 
 /** 0 is Sunday. */
 export function getWeekday(date: LocalDate): number {
-  return moment.utc(date).day();
+  return new Date(date).getUTCDay();
 }
 
 export function getWeekStart(date: LocalDate): LocalDate {

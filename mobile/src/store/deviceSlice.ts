@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import moment from "moment-timezone";
 
 import { getLocalDate, type LocalDate } from "../domain/dates";
 import type { TimeSettings } from "../domain/format";
@@ -14,8 +15,14 @@ interface DeviceState {
   calendar: Calendar;
 }
 
-export function readCalendar(device: Device, now: number): Calendar {
+/** A phone can report a name that the bundled data lacks: "GMT+04:00", or a newly created zone. */
+function readTimeZone(device: Device): string {
   const timeZone = device.getTimeZone();
+  return moment.tz.zone(timeZone) ? timeZone : moment.tz.guess(true);
+}
+
+export function readCalendar(device: Device, now: number): Calendar {
+  const timeZone = readTimeZone(device);
   return {
     timeZone,
     uses24HourClock: device.uses24HourClock(),
