@@ -1,4 +1,5 @@
-import type { Geofence, GeofenceEvent, GeofenceRegion } from "../../src/services/geofence";
+import type { GeofenceRegion } from "../../src/domain/reminders/regions";
+import type { Geofence, GeofenceEvent } from "../../src/services/geofence";
 import type { FakeDevice } from "./device";
 import { createEmitter } from "./emitter";
 import type { FakeNotifications } from "./notifications";

@@ -1,4 +1,5 @@
-import type { Coordinates, Location } from "../../src/services/location";
+import type { Coordinates } from "../../src/domain/mapCamera";
+import type { Location } from "../../src/services/location";
 import type { FakePermissions } from "./permissions";
 import type { SystemStore } from "./systemState";
 

@@ -1,6 +1,7 @@
+import type { Coordinates } from "../../src/domain/mapCamera";
 import type { PlannedNotification } from "../../src/domain/notifications/types";
-import type { GeofenceEvent, GeofenceRegion } from "../../src/services/geofence";
-import type { Coordinates } from "../../src/services/location";
+import type { GeofenceRegion } from "../../src/domain/reminders/regions";
+import type { GeofenceEvent } from "../../src/services/geofence";
 import type { PermissionName, PermissionStatus } from "../../src/services/permissions";
 import type { Unsubscribe } from "../../src/services/subscription";
 import { createEmitter } from "./emitter";

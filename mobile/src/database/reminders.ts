@@ -27,12 +27,14 @@ export function readRelevantFires(
   return selectRows(database, "reminderFires", condition, parameters);
 }
 
-/** Newest first. */
+/** Newest first. Leaves out a fire after `now` that expired while the clock was ahead. */
 export function readLatestFires(
   database: Database,
   reminderId: string,
+  now: number,
   limit: number,
 ): ReminderFire[] {
-  const condition = "reminder_id = ? ORDER BY fired_at DESC LIMIT ?";
-  return selectRows(database, "reminderFires", condition, [reminderId, limit]);
+  const condition = `reminder_id = ? AND (state <> 'expired' OR fired_at <= ?)
+    ORDER BY fired_at DESC LIMIT ?`;
+  return selectRows(database, "reminderFires", condition, [reminderId, toInstant(now), limit]);
 }

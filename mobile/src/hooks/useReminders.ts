@@ -30,7 +30,7 @@ export function useReminderItems(): ReminderItem[] {
       .sort((a, b) => (a.time ?? "").localeCompare(b.time ?? ""))
       .map(reminder => ({
         reminder,
-        latestFire: readLatestFires(database, reminder.id, 1)[0] ?? null,
+        latestFire: readLatestFires(database, reminder.id, Date.now(), 1)[0] ?? null,
         nextOccurrence: findNextOccurrence(reminder, Date.now(), timeZone),
       })),
   );
@@ -63,6 +63,6 @@ export function usePendingFires(): PendingFire[] {
 /** Newest first. */
 export function useFireHistory(reminderId: string): Fire[] {
   return useLocalQuery(["fireHistory", reminderId], ["reminderFires"], database =>
-    readLatestFires(database, reminderId, HISTORY_LENGTH),
+    readLatestFires(database, reminderId, Date.now(), HISTORY_LENGTH),
   );
 }

@@ -1,15 +1,5 @@
+import type { GeofenceRegion } from "../domain/reminders/regions";
 import type { Unsubscribe } from "./subscription";
-
-export interface GeofenceRegion {
-  reminderId: string;
-  lat: number;
-  lng: number;
-  radiusM: number;
-  direction: "enter" | "leave";
-  title: string;
-  /** One notification per entry, the first at offset 0. */
-  notifications: { offsetMinutes: number; body: string }[];
-}
 
 export interface GeofenceEvent {
   /** A lower-case UUID that the module generates at the transition. */

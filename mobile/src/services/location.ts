@@ -1,7 +1,4 @@
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+import type { Coordinates } from "../domain/mapCamera";
 
 export interface Location {
   /** Rejects when location services are off or no fix arrives in time. */

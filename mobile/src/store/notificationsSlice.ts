@@ -9,12 +9,15 @@ interface NotificationsState {
   pressedSource: NotificationSource | null;
   /** The system refuses to monitor regions, typically because location is switched off. */
   isGeofenceRefused: boolean;
+  /** The latest attempt failed, so the system may lack planned notifications. */
+  hasReconcileFailed: boolean;
 }
 
 const initialState: NotificationsState = {
   planValidity: null,
   pressedSource: null,
   isGeofenceRefused: false,
+  hasReconcileFailed: false,
 };
 
 export const notificationsSlice = createSlice({
@@ -30,8 +33,11 @@ export const notificationsSlice = createSlice({
     geofenceRefusalChanged(state, action: PayloadAction<boolean>) {
       state.isGeofenceRefused = action.payload;
     },
+    reconcileEnded(state, action: PayloadAction<{ hasFailed: boolean }>) {
+      state.hasReconcileFailed = action.payload.hasFailed;
+    },
   },
 });
 
-export const { planValidityChanged, pressedSourceChanged, geofenceRefusalChanged } =
+export const { planValidityChanged, pressedSourceChanged, geofenceRefusalChanged, reconcileEnded } =
   notificationsSlice.actions;

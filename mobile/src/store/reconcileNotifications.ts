@@ -7,13 +7,13 @@ import { resolveFire } from "../domain/notifications/notificationIds";
 import { planNotifications } from "../domain/notifications/planNotifications";
 import { planTimerNotifications } from "../domain/notifications/timerNotifications";
 import type { PlannedNotification } from "../domain/notifications/types";
-import { planRegions } from "../domain/reminders/regions";
+import { type GeofenceRegion, planRegions } from "../domain/reminders/regions";
 import type { Services } from "../services";
-import type { GeofenceEvent, GeofenceRegion } from "../services/geofence";
+import type { GeofenceEvent } from "../services/geofence";
 import type { Notifications } from "../services/notifications";
 import type { PermissionStatus } from "../services/permissions";
 import { throwIfAborted } from "../sync/synchronize";
-import { geofenceRefusalChanged, planValidityChanged } from "./notificationsSlice";
+import { geofenceRefusalChanged, planValidityChanged, reconcileEnded } from "./notificationsSlice";
 import { recordFires } from "./reminderFires";
 import type { RootState } from "./rootReducer";
 import type { AppThunk } from "./types";
@@ -80,11 +80,8 @@ function monitorRegions(regions: GeofenceRegion[]): AppThunk<Promise<void>> {
   };
 }
 
-/**
- * One attempt of the notification loop: records the fires that are due, plans, and applies the
- * difference to the system. Rejects when it must be retried.
- */
-export function reconcileNotifications(signal: AbortSignal): AppThunk<Promise<void>> {
+/** Records the fires that are due, plans, and applies the difference to the system. */
+function applyPlan(signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const { database, device, geofence, notifications } = services;
     if (getState().auth.status === "signedOut") {
@@ -103,11 +100,14 @@ export function reconcileNotifications(signal: AbortSignal): AppThunk<Promise<vo
     const { timeZone } = calendar;
     const { scheduled, displayedIds, geofenceEvents } = system;
     const fireIds = displayedIds.flatMap(id => resolveFire(id, now, timeZone)?.fireId ?? []);
-    const { reminders, fires, isStored } = dispatch(recordFires({ now, geofenceEvents, fireIds }));
+    const { reminders, fires, reachedFireIds, hasClockMovedBack, isStored } = dispatch(
+      recordFires({ now, geofenceEvents, fireIds }),
+    );
 
     const context = { reminders, fires, now, timeZone, isInForeground };
     const plan = planNotifications({
       ...context,
+      reachedFireIds,
       platform: device.platform,
       clockNotifications: planClockNotifications(getState()),
       tasks: readNotifiableTasks(database, calendar.today),
@@ -115,7 +115,7 @@ export function reconcileNotifications(signal: AbortSignal): AppThunk<Promise<vo
     dispatch(planValidityChanged({ start: now, end: plan.validUntil }));
 
     const triggerBasis = [timeZone, ...system.deliveryStatuses].join();
-    const areTriggersStale = triggerBasis !== triggerBasisValue.read(database);
+    const areTriggersStale = hasClockMovedBack || triggerBasis !== triggerBasisValue.read(database);
     const schedule = diffScheduled(plan, { scheduled, now, isInForeground, areTriggersStale });
     const tray = diffDisplayed(plan, { ...context, displayedIds });
 
@@ -141,5 +141,18 @@ export function reconcileNotifications(signal: AbortSignal): AppThunk<Promise<vo
       throw new Error(`${failures.length} notification calls failed`, { cause: failures[0] });
     }
     if (areTriggersStale) triggerBasisValue.write(database, triggerBasis);
+  };
+}
+
+/** One attempt of the notification loop. Rejects when it must be retried. */
+export function reconcileNotifications(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async dispatch => {
+    try {
+      await dispatch(applyPlan(signal));
+      dispatch(reconcileEnded({ hasFailed: false }));
+    } catch (error) {
+      if (!signal.aborted) dispatch(reconcileEnded({ hasFailed: true }));
+      throw error;
+    }
   };
 }

@@ -7,7 +7,6 @@ import {
   advanceFires,
   type FireCheckpoint,
   getBackfillStart,
-  getScheduleKey,
   MAX_ZONE_DIFFERENCE_MS,
 } from "../domain/reminders/advanceFires";
 import { confirmFire, snoozeFire } from "../domain/reminders/fires";
@@ -29,6 +28,9 @@ interface RecordedFires {
   reminders: Reminder[];
   /** Up to date even when `isStored` is false, so that a full disk silences no reminder. */
   fires: ReminderFire[];
+  /** The recent occurrences that this phone's wall clock has reached. */
+  reachedFireIds: string[];
+  hasClockMovedBack: boolean;
   isStored: boolean;
 }
 
@@ -38,19 +40,19 @@ export function recordFires(options: RecordOptions): AppThunk<RecordedFires> {
     const { now, geofenceEvents } = options;
     const { timeZone } = getState().device.calendar;
     const reminders = readReminders(database);
-    const nextCheckpoint = {
+    const checkpoint = checkpointValue.read(database) ?? {
       checkedAt: now,
       timeZone,
-      scheduleKeys: reminders.map(getScheduleKey),
+      scheduleKeys: [],
+      reachedTimes: {},
     };
-    const checkpoint = checkpointValue.read(database) ?? { ...nextCheckpoint, scheduleKeys: [] };
 
     const fires = readRelevantFires(
       database,
       getBackfillStart(checkpoint, now) - MAX_ZONE_DIFFERENCE_MS,
       [...options.fireIds, ...geofenceEvents.map(event => event.fireId)],
     );
-    const changedFires = advanceFires({
+    const { changedFires, checkpoint: nextCheckpoint } = advanceFires({
       reminders,
       fires,
       geofenceEvents,
@@ -69,7 +71,13 @@ export function recordFires(options: RecordOptions): AppThunk<RecordedFires> {
       commitChanges(changes, () => checkpointValue.write(database, nextCheckpoint)),
     );
     const firesById = new Map([...fires, ...changedFires].map(fire => [fire.id, fire]));
-    return { reminders, fires: [...firesById.values()], isStored };
+    return {
+      reminders,
+      fires: [...firesById.values()],
+      reachedFireIds: Object.keys(nextCheckpoint.reachedTimes),
+      hasClockMovedBack: now < checkpoint.checkedAt,
+      isStored,
+    };
   };
 }
 

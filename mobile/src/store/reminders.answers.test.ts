@@ -252,6 +252,37 @@ describe("with two phones", () => {
     expect([getFire(phoneA).state, getFire(phoneB).state]).toEqual([expectedState, expectedState]);
   });
 
+  test.each(["android", "ios"] as const)(
+    "a fire that expired on the one left at home still notifies the %s one in New York",
+    async platform => {
+      const homePhone = await createSignedInPhone();
+      await addReminder(homePhone, REPEATING);
+      await runUntilTime("08:04");
+      await closeApp(homePhone);
+      jest.setSystemTime(new Date("2027-01-11T13:59Z"));
+      const options = { api: homePhone.api, platform, timeZone: "America/New_York" };
+      const travelPhone = await createSignedInPhone(options);
+
+      await runUntilTime("14:02:30");
+
+      expect(listTimes(travelPhone)).toEqual(["14:00", "14:01", "14:02"]);
+      expect(getFire(travelPhone).state).toBe("pending");
+    },
+  );
+
+  test("Done on the one left at home silences the one in New York", async () => {
+    const [homePhone] = await createPhones();
+    await runUntilTime("08:00:30");
+    await pressLatest(homePhone, "done");
+    await closeApp(homePhone);
+    const options = { api: homePhone.api, timeZone: "America/New_York" };
+    const travelPhone = await createSignedInPhone(options);
+
+    const fireTimes = travelPhone.services.notifications.scheduled.map(({ fireAt }) => fireAt);
+
+    expect(Math.min(...fireTimes)).toBe(Date.parse("2027-01-12T14:00Z"));
+  });
+
   test("a location permission that one loses leaves the reminder on for the other", async () => {
     const [phoneA, phoneB] = await createPhones();
     await addReminder(phoneA, PLACE_FIELDS);

@@ -9,7 +9,7 @@ import {
   stayClosedUntil,
 } from "../../dev/testing/reminders";
 import { createSignedInPhone } from "../../dev/testing/testPhone";
-import { saveReminder, setReminderEnabled } from "./reminders";
+import { putReminder, saveReminder, setReminderEnabled } from "./reminders";
 
 const setTime = instant => jest.setSystemTime(new Date(instant));
 const listStates = phone => phone.listRows("reminderFires").map(fire => fire.state);
@@ -162,6 +162,23 @@ describe.each(["android", "ios"] as const)("on %s", platform => {
     expect(listDeliveryTimes(phone)).toEqual([]);
   });
 
+  test("a clock that was set two days ahead and back costs no repeat", async () => {
+    const phone = await createPhone();
+    await addReminder(phone, { repeatEveryMin: 1, maxRepeats: 2 });
+    for (const instant of ["2027-01-13T07:58Z", "2027-01-11T07:58Z"]) {
+      await closeApp(phone);
+      setTime(instant);
+      await openApp(phone);
+    }
+    const earlierCount = listDeliveryTimes(phone).length;
+
+    await runUntil("2027-01-11T08:02:30Z");
+
+    expect(listDeliveryTimes(phone).slice(earlierCount)).toEqual(
+      ["08:00Z", "08:01Z", "08:02Z"].map(time => `2027-01-11T${time}`),
+    );
+  });
+
   test("renaming a reminder in mid-fire keeps its repeats, under the new title", async () => {
     const phone = await createPhone();
     const reminderId = await addReminder(phone, { maxRepeats: 1 });
@@ -201,4 +218,39 @@ test("an Android alarm that rang at the previous zone's time does not ring again
   await stayClosedUntil(phone, Date.parse("2027-01-12T15:00Z"));
 
   expect(listDeliveryTimes(phone)).toEqual(["2027-01-11T08:00Z", "2027-01-12T14:00Z"]);
+});
+
+describe("a reminder that an API client wrote without scheduleStartsAt and createdAt", () => {
+  const REMINDER = {
+    id: "0b0e7f0c-6a55-4d0b-9d53-3f1f0a4c2e11",
+    title: "Take medication",
+    trigger: "time",
+    time: "09:00",
+    weekdays: [0, 1, 2, 3, 4, 5, 6],
+    repeatEveryMin: 5,
+    maxRepeats: 1,
+    enabled: true,
+  };
+
+  test("fires nothing for the time before it was written", async () => {
+    setTime("2027-01-11T08:01Z");
+    const phone = await createSignedInPhone();
+
+    phone.dispatch(putReminder(REMINDER));
+    await flushWork();
+
+    expect(phone.listRows("reminderFires")).toEqual([]);
+  });
+
+  test("keeps its repeats when it is renamed in mid-fire", async () => {
+    const phone = await createSignedInPhone();
+    phone.dispatch(putReminder(REMINDER));
+    await runUntil("2027-01-11T08:01Z");
+
+    const draft = buildDraft({ title: "Vitamins", maxRepeats: 1 });
+    phone.dispatch(saveReminder(draft, { reminderId: REMINDER.id }));
+    await runUntil("2027-01-11T08:06Z");
+
+    expect(listDeliveryTimes(phone)).toEqual(["2027-01-11T08:00Z", "2027-01-11T08:05Z"]);
+  });
 });

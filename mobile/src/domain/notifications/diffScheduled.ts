@@ -10,7 +10,7 @@ export interface ScheduleState {
   scheduled: PlannedNotification[];
   now: number;
   isInForeground: boolean;
-  /** The zone or a permission changed, so equal notifications need new triggers. */
+  /** The clock, the zone or a permission changed, so equal notifications need new triggers. */
   areTriggersStale: boolean;
 }
 

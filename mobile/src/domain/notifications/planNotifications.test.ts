@@ -32,7 +32,13 @@ function buildReminders(schedules) {
 function planUpcoming(platform, schedules, clockNotifications = []) {
   const reminders = buildReminders(schedules);
   const state = { reminders, clockNotifications, fires: [], tasks: [], isInForeground: false };
-  return planNotifications({ ...state, platform, now: NOW, timeZone: "Europe/Berlin" }).upcoming;
+  return planNotifications({
+    ...state,
+    platform,
+    reachedFireIds: [],
+    now: NOW,
+    timeZone: "Europe/Berlin",
+  }).upcoming;
 }
 
 const isFirst = ({ id }) => id.endsWith(":0") && id.startsWith("fire:");

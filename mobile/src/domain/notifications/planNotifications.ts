@@ -1,5 +1,5 @@
 import { getWeekday, HOUR_MS, SECOND_MS } from "../dates";
-import { getExpiryTime } from "../reminders/fires";
+import { getExpiryTime, isAnswered } from "../reminders/fires";
 import { createFire, listUpcomingOccurrences, type Occurrence } from "../reminders/occurrences";
 import { type Fire, isTimeReminder, type Reminder, type TimeReminder } from "../reminders/types";
 import { selectWithinBudget, selectWithRefillRequest } from "./budget";
@@ -29,6 +29,8 @@ export interface PlanInput {
   reminders: Reminder[];
   /** The pending fires and the recent ones, advanced to `now`. */
   fires: Fire[];
+  /** The recent occurrences that this phone's wall clock has reached, in any zone. */
+  reachedFireIds: string[];
   /** Includes the routines' days of the next `HORIZON_DAY_COUNT` days. */
   tasks: NotifiableTask[];
 }
@@ -52,7 +54,7 @@ export function isPhaseEnd({ kind }: PlannedNotification): boolean {
   return kind === "timer" || kind === "alarm";
 }
 
-function listSchedules(input: PlanInput, storedFireIds: Set<string>): Schedule[] {
+function listSchedules(input: PlanInput, settledFireIds: Set<string>): Schedule[] {
   const { now, timeZone } = input;
   const timeReminders = input.reminders.filter(isTimeReminder).filter(({ enabled }) => enabled);
   const oneShotSchedules = timeReminders.map(reminder => ({
@@ -65,7 +67,7 @@ function listSchedules(input: PlanInput, storedFireIds: Set<string>): Schedule[]
   const schedules = oneShotSchedules.map(({ reminder, occurrences }) => ({
     reminder,
     occurrences,
-    repeating: planRepeatingTriggers(reminder, occurrences, storedFireIds, timeZone),
+    repeating: planRepeatingTriggers(reminder, occurrences, settledFireIds, timeZone),
   }));
   const triggerCount = schedules.flatMap(({ repeating }) => repeating.triggers).length;
   return triggerCount <= MAX_REPEATING_TRIGGER_COUNT ? schedules : oneShotSchedules;
@@ -100,8 +102,10 @@ function planClockNotifications(input: PlanInput): {
 /** Maps the app's state to the notifications that the system should hold. */
 export function planNotifications(input: PlanInput): NotificationPlan {
   const { now, fires, tasks } = input;
-  const storedFireIds = new Set(fires.map(fire => fire.id));
-  const schedules = listSchedules(input, storedFireIds);
+  // An unanswered fire from a phone in another zone, or from a fast clock, settles nothing here.
+  const answeredFireIds = fires.filter(isAnswered).map(fire => fire.id);
+  const settledFireIds = new Set([...input.reachedFireIds, ...answeredFireIds]);
+  const schedules = listSchedules(input, settledFireIds);
   const clock = planClockNotifications(input);
 
   const firsts = planTaskNotifications(tasks, input.timeZone);
@@ -114,19 +118,21 @@ export function planNotifications(input: PlanInput): NotificationPlan {
     repeats.push(...others);
   }
 
-  for (const reminder of input.reminders) {
-    for (const fire of fires.filter(({ reminderId }) => reminderId === reminder.id)) {
-      addFire(fire, reminder, false);
-      if (fire.state === "pending") changeTimes.push(getExpiryTime(fire, reminder));
-    }
-  }
+  const openFireIds = new Set<string>();
   for (const { reminder, occurrences, repeating } of schedules) {
     for (const { fireId, date, dueAt } of occurrences) {
       changeTimes.push(dueAt);
-      if (storedFireIds.has(fireId)) continue;
+      if (settledFireIds.has(fireId)) continue;
+      openFireIds.add(fireId);
       const fire = createFire(fireId, reminder.id, dueAt);
       addFire(fire, reminder, repeating.weekdays.includes(getWeekday(date)));
     }
+  }
+  for (const fire of fires) {
+    const reminder = input.reminders.find(({ id }) => id === fire.reminderId);
+    if (!reminder) continue;
+    if (!openFireIds.has(fire.id)) addFire(fire, reminder, false);
+    if (fire.state === "pending") changeTimes.push(getExpiryTime(fire, reminder));
   }
 
   const isUpcoming = ({ fireAt }: PlannedNotification): boolean => fireAt > now;

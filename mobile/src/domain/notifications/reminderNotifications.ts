@@ -46,11 +46,11 @@ export interface RepeatingPlan {
 export function planRepeatingTriggers(
   reminder: TimeReminder,
   occurrences: Occurrence[],
-  storedFireIds: Set<string>,
+  settledFireIds: Set<string>,
   timeZone: string,
 ): RepeatingPlan {
   const firedWeekdays = occurrences
-    .filter(({ fireId }) => storedFireIds.has(fireId))
+    .filter(({ fireId }) => settledFireIds.has(fireId))
     .map(({ date }) => getWeekday(date));
   const weekdays = (reminder.weekdays ?? []).filter(weekday => !firedWeekdays.includes(weekday));
   const keys = weekdays.length === WEEKDAYS_FROM_MONDAY.length ? ["daily" as const] : weekdays;

@@ -18,12 +18,12 @@ function advanceAt(time, { checkedAt = toTimestamp("07:00"), scheduleKeys = [], 
     reminders: [REMINDER],
     fires: [],
     geofenceEvents: [],
-    checkpoint: { checkedAt, scheduleKeys, timeZone: "Europe/Berlin" },
+    checkpoint: { checkedAt, scheduleKeys, reachedTimes: {}, timeZone: "Europe/Berlin" },
     platform: "android",
     timeZone: "Europe/Berlin",
     now: toTimestamp(time),
     ...state,
-  });
+  }).changedFires;
 }
 
 test("a fire expires one interval after its last repeat", () => {

@@ -1,6 +1,6 @@
 import type { ReminderFire } from "../../api/generated";
 import { getTimestamp, HOUR_MS, SECOND_MS, toInstant } from "../dates";
-import { expireFireIfDue } from "./fires";
+import { expireFireIfDue, isAnswered } from "./fires";
 import { createFire, getScheduleStart, type Interval, listOccurrences } from "./occurrences";
 import { type Fire, isTimeReminder, type Reminder, type TimeReminder } from "./types";
 
@@ -18,6 +18,11 @@ export interface FireCheckpoint {
   timeZone: string;
   /** The schedules that it knew. Their earlier fires are never created again. */
   scheduleKeys: string[];
+  /**
+   * When its wall clock reached each recent occurrence, by fire id. A stored fire does not tell,
+   * since it may come from a phone in another zone, or from a time when the clock was ahead.
+   */
+  reachedTimes: Record<string, number>;
 }
 
 export interface FireState {
@@ -29,6 +34,12 @@ export interface FireState {
   platform: "ios" | "android";
   timeZone: string;
   now: number;
+}
+
+export interface FireAdvance {
+  /** The fires that have started or expired. */
+  changedFires: ReminderFire[];
+  checkpoint: FireCheckpoint;
 }
 
 export function getScheduleKey(reminder: Reminder): string {
@@ -83,44 +94,71 @@ function listTimeFires(reminder: TimeReminder, state: FireState): Fire[] {
   return [...deliveredFires, ...listSkippedFires(reminder, state), ...dueFires];
 }
 
-function listNewFires(state: FireState): ReminderFire[] {
-  const timeReminders = state.reminders.filter(isTimeReminder).filter(({ enabled }) => enabled);
-  const candidates = [
-    ...timeReminders.flatMap(reminder => listTimeFires(reminder, state)),
-    ...state.geofenceEvents.map(event => createFire(event.fireId, event.reminderId, event.firedAt)),
-  ];
-
-  const knownIds = new Set(state.fires.map(fire => fire.id));
-  return candidates.flatMap(fire => {
-    if (knownIds.has(fire.id)) return [];
-    knownIds.add(fire.id);
-    return [{ ...fire, updatedAt: fire.firedAt }];
-  });
+/** The occurrences that this phone's wall clock has reached since the checkpoint. */
+function listReachedFires(state: FireState): Fire[] {
+  return state.reminders
+    .filter(isTimeReminder)
+    .filter(({ enabled }) => enabled)
+    .flatMap(reminder => listTimeFires(reminder, state));
 }
 
-/**
- * Returns the fires that have started or expired by `state.now`. Their `updatedAt` is the earliest
- * that outranks the version they replace, so that Done or Snooze on any phone wins over them.
- */
-export function advanceFires(state: FireState): ReminderFire[] {
-  const remindersById = new Map(state.reminders.map(reminder => [reminder.id, reminder]));
+/** Drops the entries that no zone change can reach again, and those of a clock that was ahead. */
+function getRecentReachedTimes({ checkpoint, now }: FireState): Record<string, number> {
+  return Object.fromEntries(
+    Object.entries(checkpoint.reachedTimes).filter(
+      ([, reachedAt]) => reachedAt <= now && reachedAt > now - MAX_ZONE_DIFFERENCE_MS,
+    ),
+  );
+}
 
-  function expireIfDue(fire: ReminderFire): ReminderFire {
-    const updatedAt = toInstant(Date.parse(fire.updatedAt) + 1);
-    const reminder = remindersById.get(fire.reminderId);
-    if (reminder) {
-      const nextFire = expireFireIfDue(fire, reminder, state.now);
-      return nextFire === fire ? fire : { ...nextFire, updatedAt };
-    }
-    // The reminder may yet arrive with the next page of a sync, or be restored by Undo.
-    const ageMs = state.now - Date.parse(fire.firedAt);
-    const isOrphaned = fire.state === "pending" && ageMs > MAX_FIRE_DURATION_MS;
-    return isOrphaned ? { ...fire, state: "expired", updatedAt } : fire;
+/** The earliest `updatedAt` that outranks `fire`, so that Done or Snooze on any phone wins over it. */
+function getNextUpdatedAt(fire: ReminderFire): string {
+  return toInstant(Date.parse(fire.updatedAt) + 1);
+}
+
+function expireIfDue(fire: ReminderFire, { reminders, now }: FireState): ReminderFire {
+  if (fire.state !== "pending") return fire;
+  const updatedAt = getNextUpdatedAt(fire);
+  const reminder = reminders.find(({ id }) => id === fire.reminderId);
+  if (reminder) {
+    const nextFire = expireFireIfDue(fire, reminder, now);
+    return nextFire === fire ? fire : { ...nextFire, updatedAt };
+  }
+  // The reminder may yet arrive with the next page of a sync, or be restored by Undo.
+  const isOrphaned = now - Date.parse(fire.firedAt) > MAX_FIRE_DURATION_MS;
+  return isOrphaned ? { ...fire, state: "expired", updatedAt } : fire;
+}
+
+/** Starts an unanswered fire again when it ran at another time: in another zone, or on a fast clock. */
+function restartIfUnanswered(storedFire: ReminderFire, newFire: ReminderFire): ReminderFire {
+  const isSameRun = storedFire.state === "pending" && storedFire.firedAt === newFire.firedAt;
+  if (isSameRun || isAnswered(storedFire) || newFire.state !== "pending") return storedFire;
+  return { ...newFire, updatedAt: getNextUpdatedAt(storedFire) };
+}
+
+export function advanceFires(state: FireState): FireAdvance {
+  const { now, reminders, timeZone } = state;
+  const reachedTimes = getRecentReachedTimes(state);
+  const firesById = new Map(state.fires.map(fire => [fire.id, expireIfDue(fire, state)]));
+  const startFire = (fire: Fire): ReminderFire =>
+    expireIfDue({ ...fire, updatedAt: fire.firedAt }, state);
+
+  for (const fire of listReachedFires(state)) {
+    if (fire.id in reachedTimes) continue;
+    reachedTimes[fire.id] = now;
+    const storedFire = firesById.get(fire.id);
+    const newFire = startFire(fire);
+    firesById.set(fire.id, storedFire ? restartIfUnanswered(storedFire, newFire) : newFire);
+  }
+  for (const { fireId, reminderId, firedAt } of state.geofenceEvents) {
+    if (!firesById.has(fireId))
+      firesById.set(fireId, startFire(createFire(fireId, reminderId, firedAt)));
   }
 
-  const expiredFires = state.fires.flatMap(fire => {
-    const nextFire = expireIfDue(fire);
-    return nextFire === fire ? [] : [nextFire];
-  });
-  return [...listNewFires(state).map(expireIfDue), ...expiredFires];
+  const storedFires = new Set(state.fires);
+  const scheduleKeys = reminders.map(getScheduleKey);
+  return {
+    changedFires: [...firesById.values()].filter(fire => !storedFires.has(fire)),
+    checkpoint: { checkedAt: now, timeZone, scheduleKeys, reachedTimes },
+  };
 }

@@ -9,6 +9,7 @@ import {
   WEEKDAYS_FROM_MONDAY,
 } from "../dates";
 import { createTitleSchema } from "../tasks";
+import { getScheduleStart } from "./occurrences";
 import type { Reminder } from "./types";
 
 export const REPEAT_INTERVAL_RANGE = { min: 1, max: 60 };
@@ -115,7 +116,10 @@ export function applyDraft(
 ): Reminder {
   const { title, repeatEveryMin, maxRepeats } = draft;
   const fields = { id, title, repeatEveryMin, maxRepeats, ...getSchedule(draft) };
-  if (previous && !isRescheduled(draft, previous)) return { ...previous, ...fields };
+  if (previous && !isRescheduled(draft, previous)) {
+    // Written out, since a start that comes from `updatedAt` would move with this edit.
+    return { ...previous, ...fields, scheduleStartsAt: toInstant(getScheduleStart(previous)) };
+  }
 
   const instant = toInstant(now);
   const createdAt = previous?.createdAt ?? instant;

@@ -38,6 +38,11 @@ export function isAnswerable(fire: Fire, reminder: Reminder): boolean {
   );
 }
 
+/** True once the user has pressed Done or Snooze, on any phone. */
+export function isAnswered(fire: Fire): boolean {
+  return fire.state === "confirmed" || !!fire.snoozedUntil;
+}
+
 export function isSnoozed(fire: Fire, now: number): boolean {
   return fire.state === "pending" && !!fire.snoozedUntil && Date.parse(fire.snoozedUntil) > now;
 }

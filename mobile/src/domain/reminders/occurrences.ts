@@ -34,9 +34,12 @@ export function getTimeFireId(reminderId: string, date: LocalDate, time: LocalTi
   return createUuid(`${reminderId}/${date}T${time}`, FIRE_ID_NAMESPACE);
 }
 
-/** No fire dates from before the reminder was created, rescheduled or switched on. */
+/**
+ * No fire dates from before the reminder was created, rescheduled or switched on. An API client may
+ * omit the first two fields.
+ */
 export function getScheduleStart(reminder: Reminder): number {
-  const instant = reminder.scheduleStartsAt ?? reminder.createdAt;
+  const instant = reminder.scheduleStartsAt ?? reminder.createdAt ?? reminder.updatedAt;
   return instant ? Date.parse(instant) : 0;
 }
 

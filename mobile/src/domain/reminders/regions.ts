@@ -4,7 +4,10 @@ import { isPlaceReminder, type PlaceReminder, type Reminder } from "./types";
 /** The number of regions that iOS monitors for one app. */
 export const MAX_PLACE_REMINDER_COUNT = 20;
 
-export interface Region extends Pick<PlaceReminder, "lat" | "lng" | "radiusM" | "direction"> {
+export interface GeofenceRegion extends Pick<
+  PlaceReminder,
+  "lat" | "lng" | "radiusM" | "direction"
+> {
   reminderId: string;
   title: string;
   /** One notification per entry, the first at offset 0. */
@@ -12,7 +15,7 @@ export interface Region extends Pick<PlaceReminder, "lat" | "lng" | "radiusM" | 
 }
 
 /** Two offline phones can exceed the limit until the server refuses the surplus. */
-export function planRegions(reminders: Reminder[]): Region[] {
+export function planRegions(reminders: Reminder[]): GeofenceRegion[] {
   return reminders
     .filter(isPlaceReminder)
     .filter(({ enabled }) => enabled)

@@ -1,7 +1,7 @@
 import type { Reminder as ReminderRow, ReminderFire } from "../../api/generated";
 
 /** A reminder before or after it is stored; `commitChanges` stamps `updatedAt`. */
-export type Reminder = Omit<ReminderRow, "updatedAt">;
+export type Reminder = Omit<ReminderRow, "updatedAt"> & { updatedAt?: string };
 
 export type Fire = Omit<ReminderFire, "updatedAt">;
 

@@ -137,3 +137,18 @@ test("the tab is marked once a fire is pending", async () => {
 
   expect(await screen.findByTestId("pending-fire-dot")).toBeVisible();
 });
+
+test("a notice shows for as long as the system refuses to schedule", async () => {
+  const phone = await openTab();
+  const scheduleNotification = jest
+    .spyOn(phone.services.notifications, "scheduleNotification")
+    .mockRejectedValue(new Error("Refused"));
+  await act(() => addReminder(phone, { time: "10:00" }));
+  expect(screen.getByText("Some reminders aren't set yet")).toBeVisible();
+
+  scheduleNotification.mockRestore();
+  await pressByRole("button", "Try again");
+  await advanceClock(0);
+
+  expect(screen.queryByText("Some reminders aren't set yet")).toBeNull();
+});

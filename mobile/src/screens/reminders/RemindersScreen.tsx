@@ -29,8 +29,10 @@ export function RemindersScreen({
   const items = useReminderItems();
   const pendingFires = usePendingFires();
   const isGeofenceRefused = useAppSelector(state => state.notifications.isGeofenceRefused);
+  const hasReconcileFailed = useAppSelector(state => state.notifications.hasReconcileFailed);
   const location = usePermission("locationAlways");
   const { requestAccess, accessSheet } = useLocationAccess();
+  const retryAction = { label: "Try again", onPress: () => void dispatch(requestReconcile()) };
 
   function openEditor(reminderId?: string): void {
     navigation.navigate("ReminderEditor", { reminderId });
@@ -86,12 +88,20 @@ export function RemindersScreen({
         reason="Reminders reach you as notifications, also when the app is closed."
         consequence="Reminders can't reach you until you turn them on."
       />
+      {hasReconcileFailed && (
+        <Notice
+          icon="notifications"
+          title="Some reminders aren't set yet"
+          message="Your phone didn't accept them. Pip keeps trying, and a restart often helps."
+          action={retryAction}
+        />
+      )}
       {isGeofenceRefused && (
         <Notice
           icon="location"
           title="Place reminders are paused"
           message="Turn on location in your phone's settings to get them again."
-          action={{ label: "Try again", onPress: () => void dispatch(requestReconcile()) }}
+          action={retryAction}
         />
       )}
       {renderSection("At a time", "time")}

@@ -1,6 +1,7 @@
 import { loadGeofenceModule, type NativeRegion } from "../../../modules/geofence";
+import type { GeofenceRegion } from "../../domain/reminders/regions";
 import type { Device } from "../device";
-import type { Geofence, GeofenceRegion } from "../geofence";
+import type { Geofence } from "../geofence";
 import { encodeNotification } from "./notifeePayload";
 
 function encodeRegion(region: GeofenceRegion, platform: Device["platform"]): NativeRegion {

@@ -1,6 +1,7 @@
 import Geolocation, { type GeoOptions } from "react-native-geolocation-service";
 
-import type { Coordinates, Location } from "../location";
+import type { Coordinates } from "../../domain/mapCamera";
+import type { Location } from "../location";
 
 const POSITION_OPTIONS: GeoOptions = {
   accuracy: { android: "high", ios: "nearestTenMeters" },
