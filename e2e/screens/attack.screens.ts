@@ -10,7 +10,7 @@ const LONG_TITLE =
 
 test("time-attack from setup to summary", async ({ page, account }) => {
   await account.seedRows({
-    tasks: ["Finish the slides", "Reply to Maya"].map(title => ({
+    tasks: ["Finish the slides", "Book the dentist"].map(title => ({
       title,
       dueDate: "2027-01-11",
       done: false,

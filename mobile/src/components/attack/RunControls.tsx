@@ -23,16 +23,16 @@ export function RunControls({ run }: { run: Run }): ReactNode {
     <>
       {run.kind === "routine" && <StepButtons onSkip={() => dispatch(endActiveBlock("missed"))} />}
       <View style={styles.row}>
-        <IconButton
-          icon="arrow-undo"
-          label={`Back to the previous ${RUN_LABELS[run.kind].block.toLowerCase()}`}
+        <Button
+          label="Undo"
+          accessibilityLabel={`Undo: back to the previous ${RUN_LABELS[run.kind].block.toLowerCase()}`}
           variant="secondary"
           isDisabled={!run.previousCountdown}
           onPress={() => dispatch(updateRun(reopenPreviousBlock))}
+          style={styles.undoButton}
         />
         <Button
           label={listPendingBlocks(run).length > 0 ? "Done" : "Finish"}
-          icon="checkmark"
           onPress={() => dispatch(endActiveBlock("done"))}
           style={styles.mainButton}
         />
@@ -50,6 +50,7 @@ export function RunControls({ run }: { run: Run }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  mainButton: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  undoButton: { paddingHorizontal: spacing.lg },
+  mainButton: { flex: 1, paddingHorizontal: spacing.xs },
 });

@@ -123,6 +123,15 @@ test("the summary offers to tick the task", async () => {
   expect(phone.listRows("tasks")).toMatchObject([{ done: true }]);
 });
 
+test("Undo returns to a block that was ended early", async () => {
+  const phone = await renderAttack();
+  await pressByRole("button", "Open time-attack");
+  await pressByRole("button", "Done");
+  await pressByRole("button", /^Undo/);
+
+  expect(listBlocks(phone)).toEqual(["20 active", "20 pending", "20 pending"]);
+});
+
 test("stopping a run can be undone from its summary", async () => {
   const phone = await renderAttack();
   await pressByRole("button", "Open time-attack");
