@@ -16,8 +16,11 @@ export function createStore(dependencies: Dependencies): AppStore {
     reducer: reduceRootState,
     preloadedState: readStoredState(dependencies.services),
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({ thunk: { extraArgument: dependencies } }).prepend(
-        listeners.middleware,
-      ),
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both walk the whole state, outbox included, on each clock tick. Immer freezes it anyway.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
   });
 }
