@@ -30,6 +30,7 @@ export function RemindersScreen({
   const pendingFires = usePendingFires();
   const isGeofenceRefused = useAppSelector(state => state.notifications.isGeofenceRefused);
   const hasReconcileFailed = useAppSelector(state => state.notifications.hasReconcileFailed);
+  const notifications = usePermission("notifications");
   const location = usePermission("locationAlways");
   const { requestAccess, accessSheet } = useLocationAccess();
   const retryAction = { label: "Try again", onPress: () => void dispatch(requestReconcile()) };
@@ -88,7 +89,7 @@ export function RemindersScreen({
         reason="Reminders reach you as notifications, also when the app is closed."
         consequence="Reminders can't reach you until you turn them on."
       />
-      {hasReconcileFailed && (
+      {hasReconcileFailed && notifications.status === "granted" && (
         <Notice
           icon="notifications"
           title="Some reminders aren't set yet"
