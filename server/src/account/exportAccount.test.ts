@@ -9,6 +9,7 @@ import { startTestServer } from "../../test/testServer.js";
 import { ownedCollections } from "../sync/collections.js";
 import { exportAccount } from "./exportAccount.js";
 
+const DEFLATE_METHOD = 8;
 const server = await startTestServer({ languageModel: createFakeLanguageModel() });
 after(() => server.stop());
 
@@ -32,6 +33,15 @@ test("the archive holds each media file, byte for byte", async () => {
   const archive = await downloadArchive(client);
   const { body: photo } = await client.api.get(`/v1/album-items/${albumItemId}/media`);
   assert.deepEqual(Buffer.from(archive[`media/2025-01-13-${albumItemId}.jpg`]), photo);
+});
+
+test("every entry is deflated, as Android cannot unzip a streamed entry that is not", async () => {
+  const { client } = await createFullAccount(server);
+  const compressionMethods = new Set();
+  unzipSync((await requestExport(client)).body, {
+    filter: entry => compressionMethods.add(entry.compression),
+  });
+  assert.deepEqual(compressionMethods, new Set([DEFLATE_METHOD]));
 });
 
 test("an empty account exports empty arrays, whatever other users hold", async () => {

@@ -3,6 +3,7 @@ import { open } from "node:fs/promises";
 import path from "node:path";
 import { Readable, type Writable } from "node:stream";
 import { pipeline } from "node:stream/promises";
+import { constants } from "node:zlib";
 import { ZipArchive } from "archiver";
 import type { Queryable } from "../db/pool.js";
 import type { AppDependencies } from "../dependencies.js";
@@ -10,15 +11,13 @@ import { findMediaFile } from "../media/mediaFiles.js";
 import type { User } from "../schemas/rows.js";
 import type { Collection, SyncedRow } from "../sync/collection.js";
 import { albumItemsCollection, ownedCollections } from "../sync/collections.js";
-import { readPage } from "../sync/readRows.js";
+import { readPage, type Page } from "../sync/readRows.js";
 
 const PAGE_SIZE = 1_000;
 
 interface ArchiveEntry {
   name: string;
   content: Readable;
-  /** Photos and videos are already compressed. */
-  store?: boolean;
 }
 
 /** Streams a ZIP archive of the account, with one page of rows or one file open at a time. */
@@ -27,15 +26,16 @@ export async function exportAccount(
   user: User,
   destination: Writable,
 ): Promise<void> {
-  const archive = new ZipArchive();
+  // Media gains nothing from deflate, but Android's ZipInputStream refuses a streamed entry without.
+  const archive = new ZipArchive({ zlib: { level: constants.Z_BEST_SPEED } });
   const archiveClosed = new AbortController();
   archive.once("close", () => archiveClosed.abort());
 
   async function appendEntries(): Promise<void> {
-    for await (const { content, ...entry } of listEntries(dependencies, user)) {
+    for await (const { name, content } of listEntries(dependencies, user)) {
       content.once("error", error => archive.destroy(error));
       try {
-        archive.append(content, entry);
+        archive.append(content, { name });
         await once(archive, "entry", { signal: archiveClosed.signal });
       } finally {
         content.destroy();
@@ -62,7 +62,7 @@ async function* listEntries(
       // The item was deleted after its page was read.
       if (!filePath) continue;
       const name = `media/${takenAt.slice(0, 10)}-${id}${path.extname(filePath)}`;
-      yield { name, content: (await open(filePath)).createReadStream(), store: true };
+      yield { name, content: (await open(filePath)).createReadStream() };
     }
   }
 }
@@ -72,15 +72,15 @@ async function* readPages<Row extends SyncedRow>(
   userId: string,
   collection: Collection<Row>,
 ): AsyncGenerator<Row[]> {
-  let page = await readPage(database, userId, collection, { limit: PAGE_SIZE });
-  yield page.items;
-  while (page.nextCursor) {
-    page = await readPage(database, userId, collection, {
-      cursor: page.nextCursor,
+  let cursor: string | null = null;
+  do {
+    const page: Page<Row> = await readPage(database, userId, collection, {
+      cursor,
       limit: PAGE_SIZE,
     });
     yield page.items;
-  }
+    cursor = page.nextCursor;
+  } while (cursor);
 }
 
 /** One row a line. */
