@@ -5,8 +5,8 @@ import { usersCollection } from "../sync/collections.js";
 import {
   LOCK_ACCOUNT_SQL,
   NOTIFY_OTHER_PHONES_SQL,
+  type CursorRange,
   type Writer,
-  type WriteResult,
 } from "../sync/cursor.js";
 import { readRowsById } from "../sync/readRows.js";
 import type { Profile, ProfilePatch } from "./schemas.js";
@@ -22,8 +22,8 @@ export async function writeProfile(
   database: Queryable,
   { userId, tokenId }: Writer,
   { displayName, focusMinutes, breakMinutes, updatedAt }: Profile,
-): Promise<Omit<WriteResult, "staleIds"> | undefined> {
-  const { rows } = await database.query<WriteResult>(
+): Promise<CursorRange | undefined> {
+  const { rows } = await database.query<CursorRange>(
     `WITH account AS (${LOCK_ACCOUNT_SQL})
      UPDATE users
      SET display_name = $3, focus_minutes = $4, break_minutes = $5, updated_at = $6,

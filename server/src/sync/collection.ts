@@ -18,8 +18,11 @@ export interface Collection<Row extends SyncedRow = SyncedRow> {
   schema: z.ZodType<Row> & Pick<z.ZodObject, "shape">;
   /** The server creates the rows; clients only pull them. */
   isPullOnly?: boolean;
-  /** The field that a tombstone keeps, because the completion count depends on it. */
-  tombstoneField?: keyof Tombstone;
+  /**
+   * The field that decides whether a row counts as a completion. A tombstone keeps it, and the
+   * table has the columns is_completion and was_completion.
+   */
+  completionField?: keyof Tombstone;
   /** SQL that decides whether `excluded` replaces `stored`. By default the later edit does. */
   replaceCondition?: string;
   /** Returns the ids of the `rows` that would exceed a limit. Runs under the user's row lock. */

@@ -22,9 +22,9 @@ export const albumItemsCollection: Collection<rows.AlbumItem> = {
 
 /** The collections whose rows belong to a user. A new one needs a schema, a table and an entry. */
 export const ownedCollections: Collection[] = [
-  { name: "focusSessions", schema: rows.focusSessionSchema, tombstoneField: "status" },
+  { name: "focusSessions", schema: rows.focusSessionSchema, completionField: "status" },
   { name: "goals", schema: rows.goalSchema },
-  { name: "tasks", schema: rows.taskSchema, tombstoneField: "done" },
+  { name: "tasks", schema: rows.taskSchema, completionField: "done" },
   { name: "routines", schema: rows.routineSchema },
   { name: "attackRuns", schema: rows.attackRunSchema },
   { name: "attackBlocks", schema: rows.attackBlockSchema },

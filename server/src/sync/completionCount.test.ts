@@ -49,6 +49,23 @@ test("un-doing a task lowers the count", async () => {
   );
 });
 
+test("editing a done task keeps the count", async () => {
+  const task = buildDoneTask();
+  const edit = { ...task, title: "Renamed", updatedAt: getInstant(1) };
+  assert.equal(await countAfter({ tasks: [task] }, { tasks: [edit] }), 1);
+});
+
+test("concurrent pushes of the same completions count each once", async () => {
+  const client = await server.signUp();
+  const tasks = buildRows(10, buildDoneTask);
+  await Promise.all(
+    Array.from({ length: 20 }, (_, index) =>
+      client.sync({ tasks: tasks.map(task => ({ ...task, updatedAt: getInstant(index) })) }),
+    ),
+  );
+  assert.equal((await readUser(client)).completionCount, 10);
+});
+
 test("deleting a done task keeps the count", async () => {
   const task = buildDoneTask();
   assert.equal(await countAfter({ tasks: [task] }, { tasks: [buildTombstone(task)] }), 1);

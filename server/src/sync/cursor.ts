@@ -9,10 +9,13 @@ export interface Writer {
   tokenId?: string;
 }
 
-export interface WriteResult {
-  /** The user's latest cursor before and after the write; no other write lies between them. */
+/** The user's latest cursor before and after a write; no other write lies between them. */
+export interface CursorRange {
   previousCursor: number;
   latestCursor: number;
+}
+
+export interface WriteResult extends CursorRange {
   /** The rows that lost to their stored version. */
   staleIds: string[];
 }

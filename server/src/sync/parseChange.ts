@@ -30,7 +30,7 @@ export function parseChange(
   if (!rowSchema) return profileChangeSchema.safeParse(change);
   if (getField(change, "deletedAt") == null) return rowSchema.safeParse(change);
   // A whole row may have a field of the same name and another type, as AttackRun.status.
-  const schema = collection.tombstoneField ? tombstoneSchema : bareTombstoneSchema;
+  const schema = collection.completionField ? tombstoneSchema : bareTombstoneSchema;
   return schema.safeParse(change);
 }
 

@@ -9,7 +9,10 @@ import {
   rowBuilders,
 } from "../../test/rows.js";
 import { startTestServer } from "../../test/testServer.js";
+import { waitUntil } from "../../test/waitUntil.js";
+import { runTransaction } from "../db/pool.js";
 import { ownedCollections } from "./collections.js";
+import { writeRows } from "./writeRows.js";
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -17,6 +20,13 @@ after(() => server.stop());
 async function createSyncedClient() {
   const client = await server.signUp();
   return { client, syncCursor: (await client.sync()).syncCursor };
+}
+
+async function isQueryWaitingForLock() {
+  const { rowCount } = await server.pool.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rowCount > 0;
 }
 
 test("every collection that a client pushes has a row builder", () => {
@@ -113,6 +123,26 @@ test("a phone that polls during concurrent writes misses no row", async () => {
   } while (!isLastPoll);
   await writes;
   assert.deepEqual(pulledIds.sort(), tasks.map(({ id }) => id).sort());
+});
+
+test("a write that commits late is pulled, although a later one started before its commit", async () => {
+  const { client, syncCursor: startCursor } = await createSyncedClient();
+  const [slowTask, laterTask] = buildRows(2, buildTask);
+  const tasksCollection = ownedCollections.find(({ name }) => name === "tasks");
+
+  const { laterPush, syncCursor } = await runTransaction(server.pool, async transaction => {
+    await writeRows(transaction, client, tasksCollection, [slowTask]);
+    const laterPush = client.sync({ tasks: [laterTask] });
+    await waitUntil(isQueryWaitingForLock);
+    return { laterPush, syncCursor: (await client.sync({}, startCursor)).syncCursor };
+  });
+  await laterPush;
+
+  const { changes } = await client.sync({}, syncCursor);
+  assert.deepEqual(
+    changes.tasks.map(({ id }) => id),
+    [slowTask.id, laterTask.id],
+  );
 });
 
 test("a cursor ahead of the server is reset, so that later rows are pulled", async () => {

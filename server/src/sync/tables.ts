@@ -55,7 +55,7 @@ export function buildRowJson(collection: Collection): string {
     const profileColumns = columns.filter(column => column.field !== "deletedAt");
     return buildJsonObject([...profileColumns.map(buildSelectItem), `NULL AS "deletedAt"`]);
   }
-  const tombstoneFields = ["id", "updatedAt", "deletedAt", collection.tombstoneField];
+  const tombstoneFields = ["id", "updatedAt", "deletedAt", collection.completionField];
   const tombstoneColumns = columns.filter(column => tombstoneFields.includes(column.field));
   return `
     CASE WHEN stored.deleted_at IS NULL
