@@ -23,10 +23,12 @@ export function createApp(dependencies: AppDependencies): Express {
   const authenticate = createAuthentication(pool);
   const app = express();
   app.set("trust proxy", dependencies.trustedProxyCount);
-  app.set("etag", false);
+  app.disable("etag");
+  app.disable("x-powered-by");
 
   app.use(createRequestLog(logger));
-  app.use(helmet());
+  // Helmet's other headers concern documents, so only the deletion page sends them.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
   app.use((_request, response, next) => {
     response.setHeader("Cache-Control", "no-store");
     next();

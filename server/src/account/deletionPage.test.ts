@@ -40,6 +40,11 @@ test("an unticked confirmation deletes nothing", async () => {
   await client.api.get("/v1/me").expect(200);
 });
 
+test("the page allows neither foreign scripts nor foreign frames", async () => {
+  const { headers } = await server.api.get("/delete-account").expect(200);
+  assert.match(headers["content-security-policy"], /frame-ancestors 'self'.*script-src 'self'/);
+});
+
 test("the typed email stays text", async () => {
   const { text } = await submitForm({ email: '"><b>bold' }).expect(403);
   assert.ok(text.includes('value="&quot;&gt;&lt;b&gt;bold"'));

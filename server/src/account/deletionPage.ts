@@ -1,5 +1,6 @@
 import { fileURLToPath } from "node:url";
 import express, { Router, type ErrorRequestHandler } from "express";
+import helmet from "helmet";
 import { z } from "zod";
 import { createCredentialVerifier } from "../auth/credentials.js";
 import { signInSchema } from "../auth/schemas.js";
@@ -30,6 +31,7 @@ const MESSAGES_BY_CODE: Partial<Record<ProblemCode, string>> = {
 export function createDeletionPageRouter(dependencies: AppDependencies): Router {
   const verifyCredentials = createCredentialVerifier(dependencies.pool, dependencies.limits);
   const router = Router();
+  router.use(helmet());
 
   router.get("/assets/nunito.woff2", (_request, response) => {
     response.sendFile(FONT_PATH, { dotfiles: "allow" });
