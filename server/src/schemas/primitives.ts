@@ -2,7 +2,8 @@ import { z } from "zod";
 
 /** PostgreSQL stores neither NUL nor a lone surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
-const MAX_INSTANT_LENGTH = "2027-01-11T09:00:00.000000000Z".length;
+const MILLISECOND_INSTANT_LENGTH = "2027-01-11T09:00:00.000Z".length;
+const UNSUPPORTED_YEAR_MESSAGE = "Must be in the years 1900 to 2999";
 
 export function isStorableText(text: string): boolean {
   return !UNSTORABLE_CHARACTER.test(text);
@@ -10,6 +11,12 @@ export function isStorableText(text: string): boolean {
 
 function isSupportedYear(isoText: string): boolean {
   return isoText >= "1900" && isoText < "3000";
+}
+
+/** PostgreSQL would round the further digits, and then disagree with Date.parse, which drops them. */
+function truncateToMilliseconds(instant: string): string {
+  if (instant.length <= MILLISECOND_INSTANT_LENGTH) return instant;
+  return `${instant.slice(0, MILLISECOND_INSTANT_LENGTH - 1)}Z`;
 }
 
 /** Trimmed text. Zod counts its length in code points, as JSON Schema and PostgreSQL do. */
@@ -30,12 +37,10 @@ export const uuidSchema = z.uuid().toLowerCase();
 
 export const instantSchema = z.iso
   .datetime()
-  .refine(
-    text => isSupportedYear(text) && text.length <= MAX_INSTANT_LENGTH,
-    "Must be in the years 1900 to 2999, with at most 9 fractional digits",
-  );
+  .refine(isSupportedYear, UNSUPPORTED_YEAR_MESSAGE)
+  .overwrite(truncateToMilliseconds);
 
-export const dateSchema = z.iso.date().refine(isSupportedYear, "Must be in the years 1900 to 2999");
+export const dateSchema = z.iso.date().refine(isSupportedYear, UNSUPPORTED_YEAR_MESSAGE);
 
 export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Must be HH:mm");
 

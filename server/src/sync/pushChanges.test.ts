@@ -100,6 +100,11 @@ test("an updatedAt under a minute ahead is kept", async () => {
   );
 });
 
+test("an instant is truncated to the millisecond, never rounded up", async () => {
+  const task = buildTask({ doneAt: "2999-12-31T23:59:59.999999999Z" });
+  assert.equal((await pushInOrder("tasks", task)).storedRow.doneAt, "2999-12-31T23:59:59.999Z");
+});
+
 test("one id twice in a batch stores the later edit, in either order", async () => {
   const client = await server.signUp();
   const [first, second] = buildRows(2, buildTask);
