@@ -1,7 +1,7 @@
 import type { InsightInput } from "../src/ai/insightContent.js";
 import type { CompletionRequest } from "../src/ai/languageModel.js";
 import type { ReplanInput } from "../src/ai/replan.js";
-import { MAX_TITLE_LENGTH } from "../src/ai/schemas.js";
+import { MAX_TITLE_LENGTH } from "../src/schemas/rows.js";
 import type { SessionTotals } from "../src/ai/sessionAggregates.js";
 
 const WEEKLY_TASKS = [

@@ -5,6 +5,30 @@ import { createRandom, type SampleCalendar } from "./sampleCalendar.js";
 type SampleRow = SyncedRow & Record<string, unknown>;
 
 const HISTORY_DAYS = 130;
+const ROUTINE_HISTORY_DAYS = 21;
+const ROUTINE_COMPLETION_RATE = 0.75;
+
+const ROUTINES = [
+  {
+    title: "Morning start",
+    weekdays: [0, 1, 2, 3, 4, 5, 6],
+    startTime: "07:30",
+    steps: [
+      { label: "Drink a glass of water", minutes: 2 },
+      { label: "Stretch", minutes: 5 },
+      { label: "Pick today's top three", minutes: 8 },
+    ],
+  },
+  {
+    title: "Evening wind-down",
+    weekdays: [0, 1, 2, 3, 4],
+    startTime: "21:30",
+    steps: [
+      { label: "Pack tomorrow's bag", minutes: 5 },
+      { label: "Read in bed", minutes: 20 },
+    ],
+  },
+];
 
 /** Mornings go well and the early afternoon does not, which gives Insights something to find. */
 const FOCUS_HABITS = [
@@ -126,38 +150,45 @@ export function buildSampleGoal(calendar: SampleCalendar): { goal: SampleRow; ta
   return { goal, tasks };
 }
 
-export function buildSampleRoutines(calendar: SampleCalendar): SampleRow[] {
-  const createdAt = calendar.getInstant(-1, "21:00");
-  const commonFields = {
-    createdAt,
-    effectiveFrom: calendar.getDate(0),
-    earlierVersions: [],
-    remind: false,
-    paused: false,
-  };
-  return [
-    createSampleRow(createdAt, {
-      ...commonFields,
-      title: "Morning start",
-      weekdays: [0, 1, 2, 3, 4, 5, 6],
-      startTime: "07:30",
-      steps: [
-        { label: "Drink a glass of water", minutes: 2 },
-        { label: "Stretch", minutes: 5 },
-        { label: "Pick today's top three", minutes: 8 },
-      ],
-    }),
-    createSampleRow(createdAt, {
-      ...commonFields,
-      title: "Evening wind-down",
-      weekdays: [0, 1, 2, 3, 4],
-      startTime: "21:30",
-      steps: [
-        { label: "Pack tomorrow's bag", minutes: 5 },
-        { label: "Read in bed", minutes: 20 },
-      ],
-    }),
-  ];
+/** Routines that are three weeks old, and a done task for most of their past days. */
+export function buildSampleRoutines(calendar: SampleCalendar): {
+  routines: SampleRow[];
+  tasks: SampleRow[];
+} {
+  const getRandom = createRandom(2);
+  const createdAt = calendar.getInstant(-ROUTINE_HISTORY_DAYS, "07:00");
+  const routines: SampleRow[] = [];
+  const tasks: SampleRow[] = [];
+  for (const fields of ROUTINES) {
+    const routine = createSampleRow(createdAt, {
+      ...fields,
+      createdAt,
+      effectiveFrom: calendar.getDate(-ROUTINE_HISTORY_DAYS),
+      earlierVersions: [],
+      remind: false,
+      paused: false,
+    });
+    routines.push(routine);
+    for (let dayOffset = -ROUTINE_HISTORY_DAYS; dayOffset < 0; dayOffset++) {
+      const isScheduled = fields.weekdays.includes(calendar.getWeekday(dayOffset));
+      if (!isScheduled || getRandom() > ROUTINE_COMPLETION_RATE) continue;
+      const date = calendar.getDate(dayOffset);
+      const doneAt = calendar.getInstant(dayOffset, fields.startTime, 25);
+      tasks.push(
+        createSampleRow(doneAt, {
+          title: fields.title,
+          routineId: routine.id,
+          routineDate: date,
+          dueDate: date,
+          scheduledTime: fields.startTime,
+          createdAt,
+          done: true,
+          doneAt,
+        }),
+      );
+    }
+  }
+  return { routines, tasks };
 }
 
 /** Their schedules start now, so that the app derives no unanswered fires from earlier days. */

@@ -39,12 +39,13 @@ export async function createTestLogins(dependencies: AppDependencies): Promise<v
 async function writeSampleData({ pool }: AppDependencies, userId: string): Promise<void> {
   const calendar = createSampleCalendar(new Date());
   const { goal, tasks: goalTasks } = buildSampleGoal(calendar);
+  const { routines, tasks: routineTasks } = buildSampleRoutines(calendar);
   const reminders = buildSampleReminders(calendar);
   const rowsByCollection: Record<string, SyncedRow[]> = {
     focusSessions: buildSampleSessions(calendar),
     goals: [goal],
-    tasks: [...buildSampleTasks(calendar), ...goalTasks],
-    routines: buildSampleRoutines(calendar),
+    tasks: [...buildSampleTasks(calendar), ...goalTasks, ...routineTasks],
+    routines,
     reminders,
     reminderFires: reminders.slice(0, 1).flatMap(({ id }) => buildSampleFires(calendar, id)),
   };

@@ -1,4 +1,5 @@
 import { destination, pino, type DestinationStream, type Logger } from "pino";
+import { getErrorCode } from "./errorCodes.js";
 
 /** Buffers the lines, which saves a blocking write per request. Pino flushes them on exit. */
 function createBufferedStdout(): DestinationStream {
@@ -12,6 +13,10 @@ export function createLogger(level: string, stream = createBufferedStdout()): Lo
 /** Omits other properties: database and parser errors carry row values and request bodies. */
 function serializeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
-  const code = "code" in error ? error.code : undefined;
-  return { type: error.name, code, message: error.message, stack: error.stack };
+  return {
+    type: error.name,
+    code: getErrorCode(error),
+    message: error.message,
+    stack: error.stack,
+  };
 }

@@ -100,6 +100,12 @@ for (const [description, handler, expectedCode] of failures) {
   });
 }
 
+test("the log names the reason of a failed connection", async context => {
+  const warn = context.mock.method(server.dependencies.logger, "warn");
+  await requestBreakdown(response => response.destroy()).expect(503);
+  assert.match(warn.mock.calls[0].arguments[0].err.message, /UND_ERR_SOCKET|ECONNRESET/);
+});
+
 const stalls = {
   "no response": () => undefined,
   "a body that stalls": response => response.write('{"choices": ['),

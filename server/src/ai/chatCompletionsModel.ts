@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { getErrorCode } from "../errorCodes.js";
 import { type CompletionRequest, type LanguageModel, LanguageModelError } from "./languageModel.js";
 
 export interface ChatCompletionsOptions {
@@ -52,8 +53,10 @@ async function postCompletionRequest(
     // A redirect would send the user's text to an address that the operator did not configure.
     redirect: "error",
     signal: request.signal,
-  }).catch((cause: unknown) => {
-    throw new LanguageModelError("unavailable", "Request to AI_BASE_URL failed.", { cause });
+  }).catch((error: Error) => {
+    // The error's own message can quote the URL's credentials or the API key.
+    const reason = getErrorCode(error.cause) ?? error.name;
+    throw new LanguageModelError("unavailable", `Request to AI_BASE_URL failed (${reason}).`);
   });
 
   if (!response.ok) {

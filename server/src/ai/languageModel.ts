@@ -23,8 +23,8 @@ export type LanguageModelFailure = "unavailable" | "timeout" | "invalidReply";
 export class LanguageModelError extends Error {
   readonly failure: LanguageModelFailure;
 
-  constructor(failure: LanguageModelFailure, message: string, options?: ErrorOptions) {
-    super(message, options);
+  constructor(failure: LanguageModelFailure, message: string) {
+    super(message);
     this.name = "LanguageModelError";
     this.failure = failure;
   }

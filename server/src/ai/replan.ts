@@ -1,15 +1,9 @@
 import { z } from "zod";
 import { ProblemError } from "../http/problem.js";
-import { createIntegerSchema } from "../schemas/primitives.js";
+import { attackBlockSchema, MAX_BLOCK_COUNT } from "../schemas/rows.js";
 import { allocateMinutes, MIN_BLOCK_MINUTES } from "./allocateMinutes.js";
 import type { PromptRunner } from "./prompt.js";
-import {
-  MAX_BLOCK_COUNT,
-  MAX_RUN_MINUTES,
-  type Replan,
-  type ReplanRequest,
-  titleSchema,
-} from "./schemas.js";
+import type { Replan, ReplanRequest } from "./schemas.js";
 
 const INSTRUCTIONS = `You coach people with ADHD through one timed work session on "title". Split "remainingMinutes" into at least "minBlockCount" and at most "maxBlockCount" blocks.
 
@@ -28,10 +22,7 @@ interface BlockConstraints {
 
 export type ReplanInput = BlockConstraints & Pick<ReplanRequest, "title" | "blocks">;
 
-const proposedBlockSchema = z.object({
-  label: titleSchema,
-  minutes: createIntegerSchema(1, MAX_RUN_MINUTES),
-});
+const proposedBlockSchema = attackBlockSchema.pick({ label: true, minutes: true });
 
 /** The model proposes labels and proportions; `allocateMinutes` makes the minutes exact. */
 export async function replanBlocks(

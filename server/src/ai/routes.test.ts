@@ -1,11 +1,14 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
+import { after, mock, test } from "node:test";
 import { createFakeLanguageModel } from "../../dev/fakeLanguageModel.js";
 import { createClient } from "../../test/client.js";
 import { startTestServer } from "../../test/testServer.js";
 
 const GOAL = { title: "Learn guitar", weeks: 2 };
 const CALLS_PER_DAY = 3;
+
+// The quota restarts at midnight UTC, which must not pass during a test.
+mock.timers.enable({ apis: ["Date"], now: Date.UTC(2027, 0, 11, 9) });
 
 const languageModel = createFakeLanguageModel();
 const options = { languageModel, limits: { aiCallsPerUserPerDay: CALLS_PER_DAY } };

@@ -1,19 +1,19 @@
 import { z } from "zod";
-import { createIntegerSchema, createTextSchema } from "../schemas/primitives.js";
+import { createIntegerSchema } from "../schemas/primitives.js";
+import {
+  attackBlockSchema,
+  attackRunSchema,
+  goalSchema,
+  MAX_BLOCK_COUNT,
+  MAX_WEEK_COUNT,
+  titleSchema,
+} from "../schemas/rows.js";
 import { MIN_BLOCK_MINUTES } from "./allocateMinutes.js";
 
-export const MAX_BLOCK_COUNT = 12;
-export const MAX_RUN_MINUTES = 480;
-export const MAX_TITLE_LENGTH = 120;
-const MAX_WEEK_COUNT = 12;
+const { label, minutes, state } = attackBlockSchema.shape;
 
-export const titleSchema = createTextSchema(1, MAX_TITLE_LENGTH);
-
-export const goalBreakdownRequestSchema = z
-  .object({
-    title: createTextSchema(3, MAX_TITLE_LENGTH),
-    weeks: createIntegerSchema(1, MAX_WEEK_COUNT),
-  })
+export const goalBreakdownRequestSchema = goalSchema
+  .pick({ title: true, weeks: true })
   .meta({ id: "GoalBreakdownRequest" });
 
 export const goalWeekSchema = z.object({
@@ -38,18 +38,12 @@ export const insightRequestSchema = z
 export const replanRequestSchema = z
   .object({
     title: titleSchema,
-    totalMinutes: createIntegerSchema(15, MAX_RUN_MINUTES),
+    totalMinutes: attackRunSchema.shape.totalMinutes,
     blockCount: createIntegerSchema(2, MAX_BLOCK_COUNT).nullish().meta({
       description: "Applies to the first split only. If absent, the model chooses.",
     }),
     blocks: z
-      .array(
-        z.object({
-          label: titleSchema,
-          minutes: createIntegerSchema(1, MAX_RUN_MINUTES),
-          state: z.enum(["pending", "active", "done", "missed"]),
-        }),
-      )
+      .array(z.object({ label, minutes, state }))
       .max(MAX_BLOCK_COUNT)
       .meta({ description: "All blocks of the run, in order. Empty for the first split." }),
   })
@@ -58,12 +52,7 @@ export const replanRequestSchema = z
 export const replanSchema = z
   .object({
     blocks: z
-      .array(
-        z.object({
-          label: titleSchema,
-          minutes: createIntegerSchema(MIN_BLOCK_MINUTES, MAX_RUN_MINUTES),
-        }),
-      )
+      .array(z.object({ label, minutes: minutes.min(MIN_BLOCK_MINUTES) }))
       .min(1)
       .max(MAX_BLOCK_COUNT)
       .meta({ description: "These replace the pending and active blocks." }),

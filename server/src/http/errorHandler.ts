@@ -2,15 +2,15 @@ import { STATUS_CODES } from "node:http";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { isDatabaseUnavailable, isMissingUserError } from "../db/errors.js";
+import { hasErrorCode } from "../errorCodes.js";
 import { createAccountDeletedError, ProblemError } from "./problem.js";
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const problem = convertToProblem(error);
-    const isClientGone =
-      error instanceof Error && "code" in error && error.code === "ERR_STREAM_PREMATURE_CLOSE";
-    if (problem.status >= 500 && problem !== error && !isClientGone)
-      logger.error({ err: error }, "Request failed");
+    const isUnexpected = problem.status >= 500 && !(error instanceof ProblemError);
+    const hasClientDisconnected = hasErrorCode(error, "ERR_STREAM_PREMATURE_CLOSE");
+    if (isUnexpected && !hasClientDisconnected) logger.error({ err: error }, "Request failed");
 
     // A truncated body must not look complete to the client.
     if (response.headersSent) {

@@ -7,6 +7,7 @@
  */
 import fs from "node:fs/promises";
 import path from "node:path";
+import { hasErrorCode } from "../errorCodes.js";
 
 export const STAGING_DIRECTORY_NAME = "staging";
 export const MEDIA_FILE_STEM = "media";
@@ -25,10 +26,6 @@ export async function listDirectory(directory: string): Promise<string[]> {
     if (hasErrorCode(error, "ENOENT")) return [];
     throw error;
   }
-}
-
-export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
-  return error instanceof Error && "code" in error && codes.includes(String(error.code));
 }
 
 export async function deleteDirectory(directory: string): Promise<void> {

@@ -2,7 +2,8 @@ import type { ResponseConfig, RouteConfig } from "@asteasolutions/zod-to-openapi
 import { z } from "zod";
 import { describeJsonResponse, describeProblem } from "../http/openapi.js";
 import { albumItemSchema } from "../schemas/rows.js";
-import { albumItemParamsSchema, uploadFieldsSchema } from "./schemas.js";
+import { idParamsSchema } from "../sync/schemas.js";
+import { uploadFieldsSchema } from "./schemas.js";
 
 const fileSchema = z.string().meta({ format: "binary" });
 
@@ -52,7 +53,7 @@ export const mediaPaths: RouteConfig[] = [
     path: "/v1/album-items/{id}/media",
     operationId: "getAlbumItemMedia",
     summary: "Download the photo or video",
-    request: { params: albumItemParamsSchema },
+    request: { params: idParamsSchema },
     responses: describeFileResponses(["image/jpeg", "video/mp4", "video/quicktime"]),
   },
   {
@@ -60,7 +61,7 @@ export const mediaPaths: RouteConfig[] = [
     path: "/v1/album-items/{id}/thumbnail",
     operationId: "getAlbumItemThumbnail",
     summary: "Download the square thumbnail; a video that was uploaded without one has none",
-    request: { params: albumItemParamsSchema },
+    request: { params: idParamsSchema },
     responses: describeFileResponses(["image/jpeg"]),
   },
   {
@@ -68,7 +69,7 @@ export const mediaPaths: RouteConfig[] = [
     path: "/v1/album-items/{id}",
     operationId: "deleteAlbumItem",
     summary: "Delete the item and its files; the id can never be uploaded afterwards",
-    request: { params: albumItemParamsSchema },
+    request: { params: idParamsSchema },
     responses: { 204: { description: "Deleted, or no item had this id" } },
   },
 ];

@@ -2,12 +2,12 @@ import fs from "node:fs/promises";
 import path from "node:path";
 import type pg from "pg";
 import { type Queryable, runTransaction } from "../db/pool.js";
+import { hasErrorCode } from "../errorCodes.js";
 import { uuidSchema } from "../schemas/primitives.js";
 import { LOCK_ACCOUNT_SQL } from "../sync/cursor.js";
 import {
   deleteDirectory,
   getItemDirectory,
-  hasErrorCode,
   listDirectory,
   STAGING_DIRECTORY_NAME,
 } from "./mediaFiles.js";

@@ -1,8 +1,10 @@
 import path from "node:path";
 import { type Request, type Response, Router } from "express";
 import type { AppDependencies } from "../dependencies.js";
+import { hasErrorCode } from "../errorCodes.js";
 import { ProblemError } from "../http/problem.js";
 import { parseInput } from "../http/validation.js";
+import { idParamsSchema } from "../sync/schemas.js";
 import {
   checkUpload,
   deleteAlbumItem,
@@ -13,12 +15,10 @@ import {
 import {
   findMediaFile,
   getItemDirectory,
-  hasErrorCode,
   THUMBNAIL_FILE_NAME,
   withStagingDirectory,
 } from "./mediaFiles.js";
 import { receiveUpload } from "./receiveUpload.js";
-import { albumItemParamsSchema } from "./schemas.js";
 import { createFileNotFoundError, sendMediaFile } from "./sendMediaFile.js";
 
 export function createMediaRouter(dependencies: AppDependencies): Router {
@@ -27,7 +27,7 @@ export function createMediaRouter(dependencies: AppDependencies): Router {
 
   /** Files can outlive their row until the next sweep, so the row decides what may be read. */
   async function requireLiveItemId(request: Request): Promise<string> {
-    const { id } = parseInput(albumItemParamsSchema, request.params);
+    const { id } = parseInput(idParamsSchema, request.params);
     const row = await findAlbumItem(pool, request.auth.userId, id);
     if (!row || row.deletedAt) throw createFileNotFoundError();
     return id;
@@ -60,7 +60,7 @@ export function createMediaRouter(dependencies: AppDependencies): Router {
   });
 
   router.delete("/v1/album-items/:id", async (request, response) => {
-    const { id } = parseInput(albumItemParamsSchema, request.params);
+    const { id } = parseInput(idParamsSchema, request.params);
     await deleteAlbumItem(dependencies, request.auth, id);
     response.sendStatus(204);
   });

@@ -1,8 +1,6 @@
 import { z } from "zod";
 import { instantSchema, uuidSchema } from "../schemas/primitives.js";
 
-export const albumItemParamsSchema = z.object({ id: uuidSchema });
-
 /** The text fields of an upload. */
 export const uploadFieldsSchema = z.object({
   id: uuidSchema,

@@ -1,7 +1,7 @@
 import path from "node:path";
 import type { Response } from "express";
+import { hasErrorCode } from "../errorCodes.js";
 import { ProblemError } from "../http/problem.js";
-import { hasErrorCode } from "./mediaFiles.js";
 
 /** An item never changes. Vary keeps a phone's cache from serving it to the next user. */
 const CACHE_HEADERS = {

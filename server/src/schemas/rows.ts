@@ -13,6 +13,10 @@ import {
 
 // One schema describes a row in both directions. An absent optional field keeps its stored value.
 
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_WEEK_COUNT = 12;
+export const MAX_BLOCK_COUNT = 12;
+
 const syncFields = {
   id: uuidSchema,
   updatedAt: instantSchema,
@@ -20,7 +24,7 @@ const syncFields = {
   userId: z.string().optional().meta({ description: "Ignored on input." }),
 };
 
-const titleSchema = createTextSchema(1, 120);
+export const titleSchema = createTextSchema(1, MAX_TITLE_LENGTH);
 const sessionMinutesSchema = createIntegerSchema(1, 120);
 const sessionStatusSchema = z.enum(["completed", "abandoned"]);
 
@@ -71,8 +75,8 @@ export const focusSessionSchema = z
 export const goalSchema = z
   .object({
     ...syncFields,
-    title: createTextSchema(3, 120),
-    weeks: createIntegerSchema(1, 12),
+    title: createTextSchema(3, MAX_TITLE_LENGTH),
+    weeks: createIntegerSchema(1, MAX_WEEK_COUNT),
     createdAt: instantSchema,
   })
   .meta({ id: "Goal" });
@@ -84,7 +88,7 @@ export const taskSchema = z
     title: titleSchema,
     dueDate: dateSchema,
     scheduledTime: timeSchema.nullish(),
-    weekIndex: createIntegerSchema(0, 11).nullish(),
+    weekIndex: createIntegerSchema(0, MAX_WEEK_COUNT - 1).nullish(),
     done: z.boolean(),
     doneAt: instantSchema.nullish(),
     createdAt: instantSchema.nullish(),
@@ -142,7 +146,7 @@ export const attackBlockSchema = z
   .object({
     ...syncFields,
     runId: uuidSchema,
-    index: createIntegerSchema(0, 11),
+    index: createIntegerSchema(0, MAX_BLOCK_COUNT - 1),
     label: titleSchema,
     minutes: createIntegerSchema(1, 480),
     state: z.enum(["pending", "active", "done", "missed"]),
@@ -224,6 +228,5 @@ export const albumItemSchema = z
 
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 export type User = z.infer<typeof userSchema>;
-export type Reminder = z.infer<typeof reminderSchema>;
 export type Insight = z.infer<typeof insightSchema>;
 export type AlbumItem = z.infer<typeof albumItemSchema>;
