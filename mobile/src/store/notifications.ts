@@ -52,11 +52,11 @@ function answerNotification(notificationId: string, answer: FireAnswer): AppThun
     const geofenceEvents = await services.geofence.getEvents();
     const now = Date.now();
     const { auth, device } = getState();
-    const reference = resolveFire(notificationId, now, device.calendar.timeZone);
-    if (!reference || auth.status === "signedOut") return;
+    if (auth.status === "signedOut") return;
 
-    dispatch(recordFires({ now, geofenceEvents, fireIds: [] }));
-    dispatch(answerFire(reference.fireId, answer));
+    const { reachedFireIds } = dispatch(recordFires({ now, geofenceEvents, fireIds: [] }));
+    const reference = resolveFire(notificationId, now, device.calendar.timeZone, reachedFireIds);
+    if (reference) dispatch(answerFire(reference.fireId, answer));
   };
 }
 

@@ -104,10 +104,9 @@ function applyPlan(signal: AbortSignal): AppThunk<Promise<void>> {
       recordFires({ now, geofenceEvents, fireIds }),
     );
 
-    const context = { reminders, fires, now, timeZone, isInForeground };
+    const context = { reminders, fires, reachedFireIds, now, timeZone, isInForeground };
     const plan = planNotifications({
       ...context,
-      reachedFireIds,
       platform: device.platform,
       clockNotifications: planClockNotifications(getState()),
       tasks: readNotifiableTasks(database, calendar.today),

@@ -80,6 +80,18 @@ describe.each(["android", "ios"] as const)("on %s", platform => {
     ]);
   });
 
+  test("Done after a flight west confirms the day on which it rang", async () => {
+    const phone = await createPhone();
+    await addReminder(phone);
+    await runUntilTime("08:01");
+    phone.services.device.setTimeZone("America/New_York");
+    await runUntilTime("08:02");
+
+    await pressLatest(phone, "done");
+
+    expect(phone.listRows("reminderFires")).toMatchObject([{ state: "confirmed" }]);
+  });
+
   test("Done in the app clears the notification from the tray", async () => {
     const phone = await createPhone();
     await addReminder(phone, REPEATING);

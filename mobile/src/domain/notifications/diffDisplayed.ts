@@ -10,6 +10,7 @@ export interface TrayState {
   reminders: Reminder[];
   /** Must hold the fires that `displayedIds` refer to. */
   fires: Fire[];
+  reachedFireIds: string[];
   now: number;
   timeZone: string;
   isInForeground: boolean;
@@ -26,7 +27,7 @@ export interface TrayDiff {
  */
 function listObsoleteFireNotificationIds(state: TrayState): string[] {
   const entries = state.displayedIds.flatMap(id => {
-    const reference = resolveFire(id, state.now, state.timeZone);
+    const reference = resolveFire(id, state.now, state.timeZone, state.reachedFireIds);
     const fire = state.fires.find(candidate => candidate.id === reference?.fireId);
     if (!reference || !fire) return [];
 

@@ -35,12 +35,14 @@ export interface FireReference {
 
 /**
  * A repeating trigger cannot carry a date. Each delivery replaces the previous one in the tray, so
- * it stands for the trigger's latest occurrence.
+ * it stands for the trigger's latest occurrence. After a move west, that one can lie ahead again,
+ * which `reachedFireIds` tells.
  */
 export function resolveFire(
   notificationId: string,
   now: number,
   timeZone: string,
+  reachedFireIds: string[] = [],
 ): FireReference | null {
   const [, fireId, promptKey] = FIRE_ID_PATTERN.exec(notificationId) ?? [];
   if (fireId && promptKey) return { fireId, promptKey };
@@ -51,5 +53,8 @@ export function resolveFire(
   let date = getLocalDate(now, timeZone);
   if (getTimestamp(date, time, timeZone) > now) date = addDays(date, -1);
   if (weekday !== "daily") date = addDays(date, -((getWeekday(date) - Number(weekday) + 7) % 7));
+
+  const nextFireId = getTimeFireId(reminderId, addDays(date, weekday === "daily" ? 1 : 7), time);
+  if (reachedFireIds.includes(nextFireId)) return { fireId: nextFireId, promptKey: "0" };
   return { fireId: getTimeFireId(reminderId, date, time), promptKey: "0" };
 }
