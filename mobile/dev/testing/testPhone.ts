@@ -24,6 +24,8 @@ export const TEST_PASSWORD = "focus-routine";
 export interface TestPhoneOptions extends FakeDeviceOptions {
   /** Pass another phone's `api` to put both on one server. */
   api?: InMemoryApi;
+  /** An SQL dump that the database holds before the first launch. */
+  databaseDump?: string;
 }
 
 /** The real runtime on fake services and the in-memory API. Disposed after each test. */
@@ -55,7 +57,7 @@ afterEach(disposeTestPhones);
 
 /** A signed-out phone. */
 export async function createTestPhone(options: TestPhoneOptions = {}): Promise<TestPhone> {
-  const { api = createInMemoryApi(), ...deviceOptions } = options;
+  const { api = createInMemoryApi(), databaseDump, ...deviceOptions } = options;
   const fakes = createFakeDeviceServices(deviceOptions);
   const services: TestPhone["services"] = {
     ...fakes,
@@ -65,6 +67,7 @@ export async function createTestPhone(options: TestPhoneOptions = {}): Promise<T
       throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
     },
   };
+  if (databaseDump) services.database.executeScript(databaseDump);
   let runtime = createRuntime(services);
 
   function terminateApp(): void {
