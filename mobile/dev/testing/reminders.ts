@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS, toInstant } from "../../src/domain/dates";
+import type { NotificationAction } from "../../src/domain/notifications/types";
 import { createDraft, type ReminderDraft } from "../../src/domain/reminders/draft";
 import { requestReconcile } from "../../src/store/notifications";
 import { saveReminder } from "../../src/store/reminders";
@@ -69,6 +70,14 @@ export async function stayClosedUntil(phone: TestPhone, endTime: number): Promis
     earliestStart = nextFireAt + HOUR_MS;
   }
   await jest.advanceTimersByTimeAsync(endTime - Date.now());
+}
+
+/** Presses an action of the newest notification in the tray. */
+export function pressLatest(phone: TestPhone, action: NotificationAction): Promise<void> {
+  const { notifications } = phone.services;
+  const notification = notifications.displayed.at(-1);
+  if (!notification) throw new Error("The tray holds no notification");
+  return notifications.pressAction(notification.id, action);
 }
 
 /** The minutes at which reminders were shown, such as "2027-01-11T08:00Z". */
