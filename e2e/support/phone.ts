@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 import type { FakeDeviceOptions } from "../../mobile/dev/fakes";
 import type { AiMode } from "../../mobile/dev/preview/controls";
@@ -58,8 +58,12 @@ export function syncApp(page: Page): Promise<void> {
   return page.evaluate(() => window.preview.requestSync());
 }
 
+export function getTab(page: Page, name: TabName): Locator {
+  return page.getByRole("tab", { name: new RegExp(`^${name}\\b`) });
+}
+
 export function openTab(page: Page, name: TabName): Promise<void> {
-  return page.getByRole("tab", { name: new RegExp(`^${name}\\b`) }).click();
+  return getTab(page, name).click();
 }
 
 export function setOnline(page: Page, isOnline: boolean): Promise<void> {

@@ -9,7 +9,8 @@ import { listenOnFreePort, REPOSITORY_ROOT, type RunningServer } from "./servers
 
 async function exportPreview(outputDirectory: string): Promise<string> {
   // Unminified, the export is faster and a page error has a readable stack.
-  const options = ["--platform", "web", "--no-minify", "--output-dir", outputDirectory];
+  const minifyOptions = process.env.E2E_MINIFY ? [] : ["--no-minify"];
+  const options = ["--platform", "web", ...minifyOptions, "--output-dir", outputDirectory];
   await promisify(execFile)("npx", ["expo", "export", ...options], {
     cwd: path.join(REPOSITORY_ROOT, "mobile/dev/preview"),
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },

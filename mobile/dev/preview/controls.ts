@@ -2,6 +2,9 @@ import type { AuthSession } from "../../src/api/generated";
 import type { Runtime } from "../../src/runtime";
 import type { FakeDeviceServices } from "../fakes";
 
+/** The performance mark after which the preview does only what a phone does at launch. */
+export const APP_START_MARK = "appStart";
+
 export type AiMode = "valid" | "malformed" | "timeout" | "unavailable";
 
 /** What the side panel and the end-to-end tests drive. */

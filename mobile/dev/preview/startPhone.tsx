@@ -2,16 +2,16 @@ import { registerRootComponent } from "expo";
 
 import { App } from "../../src/App";
 import { createRuntime } from "../../src/runtime";
+import type { Files } from "../../src/services/files";
 import { completeSignIn } from "../../src/store/auth";
 import { requestSync } from "../../src/store/sync";
 import type { AiMode } from "./controls";
 import { setFontScale } from "./fontScale";
 import { createAudibleSounds } from "./services/audibleSounds";
-import { openBlobFiles } from "./services/blobFiles";
 import { createFileInputPicker } from "./services/fileInputPicker";
 import { createHttpAdapter, failFetchWhileOffline } from "./services/network";
 import { connectServerEvents } from "./services/serverEvents";
-import { openStoredDatabase } from "./services/storedDatabase";
+import type { StoredDatabase } from "./services/storedDatabase";
 import { createStoredFakes } from "./services/storedFakes";
 import { WebVideoPlayer } from "./services/WebVideoPlayer";
 import { getStorageKey, PHONE_STARTED_EVENT } from "./settings";
@@ -24,8 +24,7 @@ function getAiMode(): AiMode {
 }
 
 /** Runs the app in this window. A reload stands for a kill and a relaunch. */
-export async function startPhone(): Promise<void> {
-  const [database, files] = await Promise.all([openStoredDatabase(), openBlobFiles()]);
+export function startPhone(database: StoredDatabase, files: Files): void {
   const fakes = createStoredFakes();
   failFetchWhileOffline(fakes.connectivity);
 

@@ -1,6 +1,6 @@
 import { Asset } from "expo-asset";
 import { createStore, get, promisifyRequest } from "idb-keyval";
-import initSqlJs from "sql.js";
+import initSqlJs, { type Database as SqlJsDatabase } from "sql.js";
 import sqlWasm from "sql.js/dist/sql-wasm-browser.wasm";
 
 import type { Database } from "../../../src/services/database";
@@ -12,6 +12,14 @@ export interface StoredDatabase extends Database {
 }
 
 const FILE_KEY = "file";
+/** Copying the whole file is a cost that no phone has, so it waits until the result is drawn. */
+const SAVE_DELAY_MS = 500;
+
+function wrapConnection(connection: SqlJsDatabase): Database {
+  // Otherwise every query checks for a journal in the emulated file system, which is slow.
+  connection.exec("PRAGMA locking_mode = EXCLUSIVE");
+  return createSqlJsDatabase(connection);
+}
 
 /** An in-memory SQLite database whose file is written to IndexedDB after every write. */
 export async function openStoredDatabase(): Promise<StoredDatabase> {
@@ -21,15 +29,16 @@ export async function openStoredDatabase(): Promise<StoredDatabase> {
     get<Uint8Array>(FILE_KEY, store),
   ]);
   const connection = new sqlJs.Database(file);
-  let database = createSqlJsDatabase(connection);
-  let isSaveQueued = false;
+  let database = wrapConnection(connection);
+  let saveTimeout: ReturnType<typeof setTimeout> | undefined;
   let latestSave = Promise.resolve();
 
   function saveFile(): Promise<void> {
-    isSaveQueued = false;
+    clearTimeout(saveTimeout);
+    saveTimeout = undefined;
     const bytes = connection.export();
-    // export() frees the prepared statements.
-    database = createSqlJsDatabase(connection);
+    // export() reopens the connection, which frees the prepared statements.
+    database = wrapConnection(connection);
     return store("readwrite", objectStore => {
       objectStore.put(bytes, FILE_KEY);
       // Without an explicit commit, a reload would abort the transaction.
@@ -38,11 +47,17 @@ export async function openStoredDatabase(): Promise<StoredDatabase> {
     });
   }
 
-  // Transactions are synchronous, so a microtask never runs inside one.
-  function queueSave(): void {
-    if (!isSaveQueued) latestSave = Promise.resolve().then(saveFile);
-    isSaveQueued = true;
+  function flushSave(): Promise<void> {
+    if (saveTimeout !== undefined) latestSave = saveFile();
+    return latestSave;
   }
+
+  // Transactions are synchronous, so a timeout never runs inside one.
+  function queueSave(): void {
+    saveTimeout ??= setTimeout(flushSave, SAVE_DELAY_MS);
+  }
+
+  window.addEventListener("beforeunload", flushSave);
 
   return {
     executeScript(sql) {
@@ -55,6 +70,6 @@ export async function openStoredDatabase(): Promise<StoredDatabase> {
     },
     selectAll: (sql, parameters) => database.selectAll(sql, parameters),
     runTransaction: callback => database.runTransaction(callback),
-    waitForStorage: () => latestSave,
+    waitForStorage: flushSave,
   };
 }
