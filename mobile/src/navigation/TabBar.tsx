@@ -1,25 +1,43 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 
 import { AppText } from "../components/common/AppText";
+import { Icon } from "../components/common/Icon";
 import { SpringPressable } from "../components/common/SpringPressable";
+import { PendingFireDot } from "../components/reminders/PendingFireDot";
 import { useTheme } from "../contexts/ThemeContext";
 import { radius, spacing, springConfig } from "../theme";
+import type { TabParamList } from "./routes";
 
 interface TabButtonProps {
-  label: string;
-  icon: ReactNode;
+  routeName: keyof TabParamList;
+  routeKey: string;
   isSelected: boolean;
-  onPress(): void;
+  navigation: BottomTabBarProps["navigation"];
 }
 
-const ICON_SIZE = 22;
+const TABS = {
+  FocusTab: { label: "Focus", icon: "timer" },
+  PlanTab: { label: "Plan", icon: "checkbox" },
+  AlbumTab: { label: "Album", icon: "images" },
+  RemindersTab: { label: "Reminders", icon: "notifications" },
+  MeTab: { label: "Me", icon: "person" },
+} as const;
+
 /** The longest label just fits a bar of this width, so labels scale only into any extra width. */
 const MIN_BAR_WIDTH = 325;
 
-function TabButton({ label, icon, isSelected, onPress }: TabButtonProps): ReactNode {
+// The bar renders twice on every navigation, which changes at most two of its buttons.
+const TabButton = memo(function TabButton({
+  routeName,
+  routeKey,
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactNode {
+  const { label, icon } = TABS[routeName];
+  const color = isSelected ? "primary" : "textSecondary";
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const pillStyle = useAnimatedStyle(() => ({
@@ -27,32 +45,39 @@ function TabButton({ label, icon, isSelected, onPress }: TabButtonProps): ReactN
     transform: [{ scaleX: withSpring(isSelected ? 1 : 0.6, springConfig) }],
   }));
 
+  function selectTab(): void {
+    // The selected tab's stack listens for this event, and pops to its first screen.
+    navigation.emit({ type: "tabPress", target: routeKey, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(routeName);
+  }
+
   return (
     <SpringPressable
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
       pressedScale={0.92}
-      onPress={onPress}
+      onPress={selectTab}
       style={styles.tab}>
       <View style={styles.icon}>
         <Animated.View
           style={[styles.pill, { backgroundColor: colors.primaryContainer }, pillStyle]}
         />
-        {icon}
+        <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+        {routeName === "RemindersTab" && <PendingFireDot />}
       </View>
       <AppText
         variant="label"
-        color={isSelected ? "primary" : "textSecondary"}
+        color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={Math.max(1, width / MIN_BAR_WIDTH)}>
         {label}
       </AppText>
     </SpringPressable>
   );
-}
+});
 
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
   const barStyle = {
     paddingBottom: Math.max(spacing.sm, insets.bottom),
@@ -62,27 +87,15 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
   return (
     <View role="tablist" style={[styles.bar, barStyle]}>
-      {state.routes.map((route, index) => {
-        const options = descriptors[route.key]?.options;
-        const isSelected = index === state.index;
-        const color = isSelected ? colors.primary : colors.textSecondary;
-
-        function selectTab(): void {
-          // The selected tab's stack listens for this event, and pops to its first screen.
-          navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-          if (!isSelected) navigation.navigate(route.name);
-        }
-
-        return (
-          <TabButton
-            key={route.key}
-            label={options?.title ?? route.name}
-            icon={options?.tabBarIcon?.({ focused: isSelected, color, size: ICON_SIZE })}
-            isSelected={isSelected}
-            onPress={selectTab}
-          />
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          routeName={route.name as keyof TabParamList}
+          routeKey={route.key}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
