@@ -1,6 +1,10 @@
+import { useSyncExternalStore } from "react";
+import { useStore } from "react-redux";
+
+import { getLocalTime } from "../domain/dates";
 import { type PlanTask, selectNextTask } from "../domain/tasks";
 import { FOCUS_MINUTES_RANGE } from "../domain/timer";
-import { useLocalTime } from "./useLocalTime";
+import { useCalendar } from "./useCalendar";
 import { useCurrentItems, useTask } from "./useTasks";
 
 export interface NextTask {
@@ -16,7 +20,12 @@ export interface NextTask {
 export function useNextTask(pickedId: string | null | undefined): NextTask {
   const pickedTask = useTask(pickedId);
   const { todayItems, weekItems } = useCurrentItems();
-  const time = useLocalTime();
+  const { timeZone } = useCalendar();
+  const todayTasks = todayItems.filter(item => !item.stepCount).map(item => item.task);
+  // The store's clock tick selects again, and the caller renders only when another task is due.
+  const todayTask = useSyncExternalStore(useStore().subscribe, () =>
+    selectNextTask(todayTasks, getLocalTime(Date.now(), timeZone)),
+  );
 
   if (pickedId === null) return { task: null, minutes: null };
   if (pickedTask && !pickedTask.done && !pickedTask.skipped) {
@@ -24,7 +33,6 @@ export function useNextTask(pickedId: string | null | undefined): NextTask {
     const fitsSession = minutes !== null && minutes <= FOCUS_MINUTES_RANGE.max;
     return { task: pickedTask, minutes: fitsSession ? minutes : null };
   }
-  const todayTasks = todayItems.filter(item => !item.stepCount).map(item => item.task);
   const weekTask = weekItems.find(item => !item.task.done)?.task;
-  return { task: selectNextTask(todayTasks, time) ?? weekTask ?? null, minutes: null };
+  return { task: todayTask ?? weekTask ?? null, minutes: null };
 }
