@@ -107,11 +107,33 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/**
+ * Large type is already legible, so it scales less and its words still fit a narrow phone. Android
+ * does the same: at a font scale of 2.0, 16 sp becomes 28 dp.
+ */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  clock: 1,
+  display: 1.2,
+  title: 1.3,
+  figure: 1.5,
+  heading: 1.6,
+  button: 1.6,
+  rowTitle: 1.75,
+  body: 1.75,
+};
+
 /** `md` separates cards, `lg` pads them, and `page` is the screen's side margin. */
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32 } as const;
 
 export const radius = { tile: 14, field: 16, card: 24, sheet: 32, full: 999 } as const;
 
-export const sizes = { touchTarget: 48, button: 56, fab: 60, maxContentWidth: 560 } as const;
+export const sizes = {
+  touchTarget: 48,
+  button: 56,
+  fab: 60,
+  maxContentWidth: 560,
+  /** In a window below this height, pictures shrink and primary actions are pinned. */
+  shortWindow: 640,
+} as const;
 
 export const springConfig = { duration: 250, dampingRatio: 0.85 } as const;

@@ -10,8 +10,11 @@ type ShowSnackbar = (message: SnackbarMessage) => void;
 
 export const ShowSnackbarContext = createContext<ShowSnackbar | null>(null);
 
-/** Separate from `ShowSnackbarContext`, so that showing a message re-renders no caller. */
-export const SnackbarVisibilityContext = createContext(false);
+/**
+ * The height of the visible snackbar, or 0. Separate from `ShowSnackbarContext`, so that showing a
+ * message re-renders no caller.
+ */
+export const SnackbarHeightContext = createContext(0);
 
 /** Returns a stable function. A new message replaces the visible one. */
 export function useShowSnackbar(): ShowSnackbar {

@@ -1,7 +1,7 @@
 import moment from "moment-timezone";
 
 import type { Slot } from "../api/generated";
-import { formatCount, formatTime } from "./format";
+import { formatCount } from "./format";
 import {
   countAbandoned,
   type Findings,
@@ -23,7 +23,8 @@ function getDayPart(hour: number): string {
 
 /** "Tue 10:00". */
 export function formatSlot({ weekday, hour }: Slot, uses24HourClock: boolean): string {
-  return `${moment.weekdaysShort(weekday)} ${formatTime(toLocalTime(hour), uses24HourClock)}`;
+  const time = moment.utc({ hour }).format(uses24HourClock ? "H:mm" : "h A");
+  return `${moment.weekdaysShort(weekday)} ${time}`;
 }
 
 /** "Tuesday mornings". */

@@ -73,18 +73,14 @@ export function AddMediaButton({ variant = "link", ...task }: AddMediaButtonProp
 }
 
 const styles = StyleSheet.create({
-  // The negative margins keep the touch target from making the row taller than its text needs.
   link: {
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
     minHeight: sizes.touchTarget,
     maxWidth: "100%",
-    paddingTop: 9,
-    paddingBottom: 20,
-    paddingVertical: 14,
-    marginTop: -14,
-    marginBottom: -6,
+    paddingTop: 11,
+    paddingBottom: 18,
   },
   label: { flexShrink: 1 },
   count: { minWidth: 20, paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.full },

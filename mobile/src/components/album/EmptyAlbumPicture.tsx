@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useTheme } from "../../contexts/ThemeContext";
-import { radius, spacing } from "../../theme";
+import { radius, sizes, spacing } from "../../theme";
 import { Icon } from "../common/Icon";
 
 const PRINTS = [
@@ -10,12 +10,10 @@ const PRINTS = [
   { icon: "camera", color: "accent", container: "primaryContainer", rotate: "8deg" },
 ] as const;
 
-const SHORT_SCREEN_HEIGHT = 640;
-
 /** Two overlapping instant prints. */
 export function EmptyAlbumPicture(): ReactNode {
   const { colors } = useTheme();
-  const isCompact = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isCompact = useWindowDimensions().height < sizes.shortWindow;
   const paperStyle = {
     backgroundColor: colors.surface,
     boxShadow: `0 4px 14px -4px ${colors.shadow}`,

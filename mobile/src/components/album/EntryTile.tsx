@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { type AlbumEntry, formatVideoLength, getEntryDate } from "../../domain/album";
 import { formatDate } from "../../domain/format";
-import { useTaskTitle, useUploadProgress } from "../../hooks/useAlbum";
+import { useUploadProgress } from "../../hooks/useAlbum";
 import { useCalendar } from "../../hooks/useCalendar";
 import { radius, spacing } from "../../theme";
 import { ProgressBar } from "../common/ProgressBar";
@@ -26,7 +26,6 @@ function getUploadBadge({ upload }: AlbumEntry, progress: number | null): TileBa
 
 export const EntryTile = memo(function EntryTile({ entry, onOpen }: EntryTileProps): ReactNode {
   const date = getEntryDate(entry, useCalendar().timeZone);
-  const taskTitle = useTaskTitle(entry.taskId);
   const progress = useUploadProgress(entry.id);
   const uploadBadge = getUploadBadge(entry, progress);
   const contentBadge: TileBadgeProps =
@@ -35,7 +34,7 @@ export const EntryTile = memo(function EntryTile({ entry, onOpen }: EntryTilePro
       : { label: formatDate(date, "D MMM") };
   const nameParts = [
     KIND_LABELS[entry.kind],
-    taskTitle,
+    entry.taskTitle,
     formatDate(date, "D MMMM"),
     progress === null ? uploadBadge?.label : "Uploading",
   ];

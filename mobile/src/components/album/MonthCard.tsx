@@ -16,18 +16,26 @@ interface MonthCardProps {
   summary: AlbumMonth;
   /** The highest focus time of the year, which fills the bar. */
   maxFocusMinutes: number;
+  /** Shows only the name, so that a row without activity takes little height. */
+  isCollapsed: boolean;
   isUpcoming: boolean;
   onPress(): void;
 }
 
-/** A month without activity is only its name, so that a row of them takes little height. */
+export function hasActivity({ entryCount, focusMinutes }: AlbumMonth): boolean {
+  return entryCount > 0 || focusMinutes > 0;
+}
+
 export function MonthCard({
-  summary: { month, cover, entryCount, focusMinutes },
+  summary,
   maxFocusMinutes,
+  isCollapsed,
   isUpcoming,
   onPress,
 }: MonthCardProps): ReactNode {
   const { colors } = useTheme();
+  const { month, cover, entryCount, focusMinutes } = summary;
+  const isActive = hasActivity(summary);
   const shortName = formatDate(month, "MMM");
   const focusTime = formatDuration(focusMinutes);
   const buttonProps = {
@@ -36,11 +44,11 @@ export function MonthCard({
     onPress,
   };
 
-  if (!cover && focusMinutes === 0) {
+  if (isCollapsed) {
     return (
       <SpringPressable
         {...buttonProps}
-        style={[styles.card, styles.inactiveCard, { backgroundColor: colors.surfaceMuted }]}>
+        style={[styles.card, styles.collapsedCard, { backgroundColor: colors.surfaceMuted }]}>
         <AppText variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.5}>
           {shortName}
         </AppText>
@@ -49,7 +57,11 @@ export function MonthCard({
   }
   return (
     <SpringPressable {...buttonProps} style={[styles.card, { backgroundColor: colors.surface }]}>
-      <View style={[styles.cover, { backgroundColor: colors.primaryContainer }]}>
+      <View
+        style={[
+          styles.cover,
+          { backgroundColor: isActive ? colors.primaryContainer : colors.surfaceMuted },
+        ]}>
         {cover ? (
           <>
             <Thumbnail entry={cover} />
@@ -58,7 +70,11 @@ export function MonthCard({
             </View>
           </>
         ) : (
-          <Icon name="leaf" size={26} color="accent" />
+          <Icon
+            name={isActive ? "leaf" : "leaf-outline"}
+            size={26}
+            color={isActive ? "accent" : "textSecondary"}
+          />
         )}
       </View>
       <View aria-hidden style={styles.details}>
@@ -66,7 +82,7 @@ export function MonthCard({
           {shortName}
         </AppText>
         <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.5}>
-          {focusTime}
+          {isActive ? focusTime : "–"}
         </AppText>
         <ProgressBar
           label="Focus time"
@@ -80,7 +96,7 @@ export function MonthCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.xs, borderRadius: radius.field + spacing.xs },
-  inactiveCard: { alignItems: "center", justifyContent: "center", minHeight: sizes.touchTarget },
+  collapsedCard: { alignItems: "center", justifyContent: "center", minHeight: sizes.touchTarget },
   cover: {
     alignItems: "center",
     justifyContent: "center",

@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 
 import { type AlbumEntry, getEntryDate } from "../../domain/album";
 import { formatDate, formatTimestamp } from "../../domain/format";
-import { useTaskTitle } from "../../hooks/useAlbum";
 import { useCalendar } from "../../hooks/useCalendar";
 import { spacing } from "../../theme";
 import { AppText } from "../common/AppText";
@@ -24,7 +23,6 @@ export function ViewerCaption({
   onShift,
 }: ViewerCaptionProps): ReactNode {
   const calendar = useCalendar();
-  const taskTitle = useTaskTitle(entry.taskId);
   const date = formatDate(getEntryDate(entry, calendar.timeZone), "D MMM YYYY");
 
   return (
@@ -37,7 +35,7 @@ export function ViewerCaption({
       />
       <View accessible aria-live="polite" style={styles.texts}>
         <AppText variant="rowTitle" isCentered numberOfLines={3} maxFontSizeMultiplier={1.4}>
-          {taskTitle ?? "Something you finished"}
+          {entry.taskTitle ?? "Something you finished"}
         </AppText>
         <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
           {`${date} · ${formatTimestamp(Date.parse(entry.takenAt), calendar)}`}

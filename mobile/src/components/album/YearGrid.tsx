@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { formatEntryCount } from "../../domain/album";
 import type { LocalDate } from "../../domain/dates";
@@ -7,7 +7,8 @@ import { formatDuration } from "../../domain/format";
 import { useAlbumYear } from "../../hooks/useAlbum";
 import { spacing } from "../../theme";
 import { AppText } from "../common/AppText";
-import { MonthCard } from "./MonthCard";
+import { useScaledWindowWidth } from "../common/useScaledWindowWidth";
+import { hasActivity, MonthCard } from "./MonthCard";
 
 interface YearGridProps {
   /** Any date in the year. */
@@ -21,8 +22,10 @@ const MIN_WIDTH_FOR_THREE_COLUMNS = 300;
 
 export function YearGrid({ date, lastMonth, onOpenMonth }: YearGridProps): ReactNode {
   const months = useAlbumYear(date);
-  const { width, fontScale } = useWindowDimensions();
-  const cellWidth = width / fontScale < MIN_WIDTH_FOR_THREE_COLUMNS ? "50%" : "33.33%";
+  const columnCount = useScaledWindowWidth() < MIN_WIDTH_FOR_THREE_COLUMNS ? 2 : 3;
+  const rows = Array.from({ length: months.length / columnCount }, (_, index) =>
+    months.slice(index * columnCount, (index + 1) * columnCount),
+  );
   const maxFocusMinutes = Math.max(1, ...months.map(({ focusMinutes }) => focusMinutes));
   const totalEntryCount = months.reduce((sum, { entryCount }) => sum + entryCount, 0);
   const totalMinutes = months.reduce((sum, { focusMinutes }) => sum + focusMinutes, 0);
@@ -39,18 +42,21 @@ export function YearGrid({ date, lastMonth, onOpenMonth }: YearGridProps): React
           ? "Your year fills up here, month by month"
           : `${formatEntryCount(totalEntryCount)} · ${formatDuration(totalMinutes)} of focus`}
       </AppText>
-      <View style={styles.grid}>
-        {months.map(summary => (
-          <View key={summary.month} style={[styles.cell, { width: cellWidth }]}>
-            <MonthCard
-              summary={summary}
-              maxFocusMinutes={maxFocusMinutes}
-              isUpcoming={summary.month > lastMonth}
-              onPress={() => onOpenMonth(summary.month)}
-            />
-          </View>
-        ))}
-      </View>
+      {rows.map((row, index) => (
+        <View key={index} style={styles.row}>
+          {row.map(summary => (
+            <View key={summary.month} style={styles.cell}>
+              <MonthCard
+                summary={summary}
+                maxFocusMinutes={maxFocusMinutes}
+                isCollapsed={!row.some(hasActivity)}
+                isUpcoming={summary.month > lastMonth}
+                onPress={() => onOpenMonth(summary.month)}
+              />
+            </View>
+          ))}
+        </View>
+      ))}
     </>
   );
 }
@@ -58,6 +64,6 @@ export function YearGrid({ date, lastMonth, onOpenMonth }: YearGridProps): React
 const styles = StyleSheet.create({
   // It tucks under the year's title, and must not take the touches of the arrows beside that.
   totals: { marginTop: -spacing.md, marginBottom: spacing.sm, pointerEvents: "none" },
-  grid: { flexDirection: "row", flexWrap: "wrap" },
-  cell: { padding: 3 },
+  row: { flexDirection: "row" },
+  cell: { flex: 1, padding: 3 },
 });

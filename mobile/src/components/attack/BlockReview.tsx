@@ -14,7 +14,7 @@ import { AppText } from "../common/AppText";
 import { FieldError } from "../common/FieldError";
 import { RowGroup } from "../common/RowGroup";
 import { SectionHeader } from "../common/SectionHeader";
-import { EditableText } from "../plan/EditableText";
+import { EditableText } from "../common/EditableText";
 
 interface BlockFieldProps {
   control: Control<BlockList>;
@@ -38,7 +38,7 @@ function BlockField({ control, index, minutes }: BlockFieldProps): ReactNode {
         <EditableText
           ref={ref}
           aria-label={`Block ${index + 1}`}
-          placeholder="A small step"
+          placeholder="Type a step…"
           value={value}
           onChangeText={onChange}
         />

@@ -71,8 +71,8 @@ export function SubjectPicker({ control, subject, onSelect }: SubjectPickerProps
         control={control}
         name="title"
         label="What to get done"
-        placeholder="One thing, in your own words"
-        returnKeyType="done"
+        placeholder="e.g. Clear the inbox"
+        multiline
       />
       {suggestions.length > 0 && (
         <RowGroup>

@@ -18,6 +18,7 @@ export function FailureNotice({ title, failure }: FailureNoticeProps): ReactNode
   }, [title, advice]);
 
   if (!failure) return null;
-  const icon = failure.code === "offline" ? "cloud-offline" : "alert-circle";
-  return <Notice icon={icon} tone="error" title={title} message={advice} />;
+  if (failure.code === "offline")
+    return <Notice icon="cloud-offline" title={title} message={advice} />;
+  return <Notice icon="alert-circle" tone="error" title={title} message={advice} />;
 }

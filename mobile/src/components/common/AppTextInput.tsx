@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { useTheme } from "../../contexts/ThemeContext";
-import { typography, type TextVariant } from "../../theme";
+import { maxFontScales, typography, type TextVariant } from "../../theme";
 
 export interface AppTextInputProps extends TextInputProps {
   variant?: TextVariant;
@@ -24,6 +24,7 @@ export function AppTextInput({
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? "dark" : "light"}
       placeholderTextColor={colors.textSecondary}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...inputProps}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
     />

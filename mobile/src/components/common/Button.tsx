@@ -6,6 +6,7 @@ import { radius, sizes, spacing, type ColorName } from "../../theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { SpringPressable } from "./SpringPressable";
+import { useIsCompactWidth } from "./useScaledWindowWidth";
 
 export const buttonVariants = {
   primary: { container: "primary", content: "onPrimary" },
@@ -48,6 +49,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { container, content } = buttonVariants[variant];
+  const isCompactWidth = useIsCompactWidth();
 
   return (
     <SpringPressable
@@ -62,7 +64,9 @@ export function Button({
         style,
       ]}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isLoading && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={content} />}
+      {!isLoading && !isCompactWidth && icon && (
+        <Icon name={icon} size={isCompact ? 18 : 20} color={content} />
+      )}
       <AppText
         variant={isCompact ? "rowTitle" : "button"}
         color={content}

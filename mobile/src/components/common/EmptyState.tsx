@@ -12,6 +12,8 @@ interface EmptyStateProps {
   /** Pip by default. */
   picture?: ReactNode;
   action?: { label: string; onPress(): void };
+  /** Full-width choices in place of `action`. */
+  children?: ReactNode;
 }
 
 /** Centers itself in the height that its parent has left. */
@@ -20,6 +22,7 @@ export function EmptyState({
   message,
   picture = <UserMascot size={140} />,
   action,
+  children,
 }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
@@ -29,12 +32,13 @@ export function EmptyState({
           {title}
         </AppText>
         {!!message && (
-          <AppText color="textSecondary" isCentered>
+          <AppText color="textSecondary" isCentered style={styles.message}>
             {message}
           </AppText>
         )}
       </View>
       {action && <Button {...action} variant="tonal" isCompact />}
+      {!!children && <View style={styles.choices}>{children}</View>}
     </View>
   );
 }
@@ -48,4 +52,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { alignSelf: "stretch", gap: spacing.xs },
+  message: { alignSelf: "center", width: "100%", maxWidth: 290 },
+  choices: { alignSelf: "stretch", gap: spacing.sm, paddingTop: spacing.xs },
 });

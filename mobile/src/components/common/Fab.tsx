@@ -2,7 +2,7 @@ import { useContext, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 
-import { SnackbarVisibilityContext } from "../../contexts/SnackbarContext";
+import { SnackbarHeightContext } from "../../contexts/SnackbarContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { sizes, spacing, springConfig } from "../../theme";
 import { Icon } from "./Icon";
@@ -17,12 +17,11 @@ interface FabProps {
 /** The bottom padding that lets the end of a list scroll clear of the button. */
 export const FAB_CLEARANCE = sizes.fab + 2 * spacing.page;
 
-const SNACKBAR_CLEARANCE = 72;
-
 /** The "+" button of a tab. Pass it to the `fab` prop of `Screen`. */
 export function Fab({ label, onPress }: FabProps): ReactNode {
   const { colors } = useTheme();
-  const offset = useContext(SnackbarVisibilityContext) ? -SNACKBAR_CLEARANCE : 0;
+  const snackbarHeight = useContext(SnackbarHeightContext);
+  const offset = snackbarHeight > 0 ? -(snackbarHeight + spacing.lg) : 0;
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withSpring(offset, springConfig) }],
   }));

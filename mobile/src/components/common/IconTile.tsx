@@ -4,21 +4,19 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../contexts/ThemeContext";
 import { radius, tones, type Tone } from "../../theme";
 import { Icon, type IconName } from "./Icon";
-import { useScaledWindowWidth } from "./useScaledWindowWidth";
+import { useIsCompactWidth } from "./useScaledWindowWidth";
 
 interface IconTileProps {
   icon: IconName;
   tone?: Tone;
 }
 
-const MIN_SCALED_WINDOW_WIDTH = 220;
-
 /** Decorative. With large text on a narrow phone it renders nothing, so that words still fit. */
 export function IconTile({ icon, tone = "primary" }: IconTileProps): ReactNode {
   const { colors } = useTheme();
-  const scaledWidth = useScaledWindowWidth();
+  const isCompactWidth = useIsCompactWidth();
 
-  if (scaledWidth < MIN_SCALED_WINDOW_WIDTH) return null;
+  if (isCompactWidth) return null;
   return (
     <View style={[styles.tile, { backgroundColor: colors[tones[tone].container] }]}>
       <Icon name={icon} color={tones[tone].content} />

@@ -6,7 +6,7 @@ import type { MascotImageMood } from "../mascot/mascotStills";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { UserMascot } from "./UserMascot";
-import { useScaledWindowWidth } from "./useScaledWindowWidth";
+import { useIsCompactWidth, useScaledWindowWidth } from "./useScaledWindowWidth";
 
 interface MascotBubbleProps {
   title: string;
@@ -18,10 +18,11 @@ const MAX_MASCOT_SIZE = 96;
 
 export function MascotBubble({ title, message, mood }: MascotBubbleProps): ReactNode {
   const mascotSize = Math.min(MAX_MASCOT_SIZE, Math.round(useScaledWindowWidth() / 4));
+  const isCompactWidth = useIsCompactWidth();
 
   return (
     <View style={styles.row}>
-      <UserMascot mood={mood} size={mascotSize} />
+      {!isCompactWidth && <UserMascot mood={mood} size={mascotSize} />}
       <Card accessibilityLabel={`${title}. ${message}`} style={styles.bubble}>
         <AppText variant="rowTitle">{title}</AppText>
         <AppText variant="caption" color="textSecondary">

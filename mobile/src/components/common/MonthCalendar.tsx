@@ -111,9 +111,10 @@ export function MonthCalendar({
         {Array.from({ length: leadingCellCount }, (_, index) => (
           <View key={index} style={styles.column} />
         ))}
-        {listDates(month, addMonths(month, 1)).map(date => (
+        {listDates(month, addMonths(month, 1)).map((date, index) => (
           <DayCell
-            key={date}
+            // Another month reuses the mounted cells.
+            key={index}
             date={date}
             marks={getDayMarks?.(date)}
             isSelected={date === selectedDate}

@@ -7,6 +7,7 @@ import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
 import { IconButton } from "./IconButton";
 import { SpringPressable } from "./SpringPressable";
+import { useIsCompactWidth } from "./useScaledWindowWidth";
 
 interface NoticeProps {
   icon: IconName;
@@ -27,10 +28,11 @@ export function Notice({
   onDismiss,
 }: NoticeProps): ReactNode {
   const { content } = tones[tone];
+  const isCompactWidth = useIsCompactWidth();
 
   return (
     <Card tone={tone} style={styles.card}>
-      <Icon name={icon} size={24} color={content} />
+      {!isCompactWidth && <Icon name={icon} size={24} color={content} />}
       <View style={styles.body}>
         <View accessible role={tone === "error" ? "alert" : "status"} aria-live="polite">
           <AppText variant="rowTitle">{title}</AppText>
@@ -41,7 +43,9 @@ export function Notice({
           )}
         </View>
         {action && (
-          <SpringPressable onPress={() => action.onPress()} style={styles.action}>
+          <SpringPressable
+            onPress={() => action.onPress()}
+            style={[styles.action, isCompactWidth && styles.compactAction]}>
             <AppText variant="rowTitle" color={content}>
               {action.label}
             </AppText>
@@ -67,5 +71,6 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
   },
+  compactAction: { marginTop: spacing.xs, marginBottom: 0 },
   dismissButton: { alignSelf: "flex-start", margin: -spacing.md },
 });

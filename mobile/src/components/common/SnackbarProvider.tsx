@@ -4,7 +4,7 @@ import { Snackbar } from "react-native-paper";
 
 import {
   ShowSnackbarContext,
-  SnackbarVisibilityContext,
+  SnackbarHeightContext,
   type SnackbarMessage,
 } from "../../contexts/SnackbarContext";
 import { radius, sizes, spacing, typography } from "../../theme";
@@ -16,6 +16,7 @@ const ACTION_DURATION_MS = 8_000;
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const [current, setCurrent] = useState<SnackbarMessage & { key: number }>();
   const [isVisible, setIsVisible] = useState(false);
+  const [height, setHeight] = useState(0);
 
   const showSnackbar = useCallback((message: SnackbarMessage) => {
     // A new key remounts the snackbar, which restarts its timeout.
@@ -26,7 +27,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <ShowSnackbarContext value={showSnackbar}>
-      <SnackbarVisibilityContext value={isVisible}>{children}</SnackbarVisibilityContext>
+      <SnackbarHeightContext value={isVisible ? height : 0}>{children}</SnackbarHeightContext>
       {current && (
         <Snackbar
           key={current.key}
@@ -42,6 +43,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
           accessibilityLiveRegion="none"
           elevation={0}
           onDismiss={() => setIsVisible(false)}
+          onLayout={event => setHeight(event.nativeEvent.layout.height)}
           wrapperStyle={styles.wrapper}
           style={styles.snackbar}>
           <AppText color="onInverseSurface" maxFontSizeMultiplier={1.5}>

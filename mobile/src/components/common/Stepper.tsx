@@ -20,7 +20,7 @@ interface StepperProps {
 }
 
 const DIGIT_WIDTH = 10;
-const INPUT_PADDING = 14;
+const MIN_INPUT_PADDING = 10;
 /** With less room than this, the controls move under the label. */
 const MIN_LABEL_WIDTH = 76;
 
@@ -39,6 +39,9 @@ export function Stepper({
   const previousValue = Math.max(min, (Math.ceil(value / step) - 1) * step);
   const nextValue = Math.min(max, (Math.floor(value / step) + 1) * step);
   const digitsWidth = Math.max(1, inputProps.value.length) * DIGIT_WIDTH * fontScale;
+  const padding = Math.max(MIN_INPUT_PADDING, (sizes.touchTarget - digitsWidth) / 2);
+  // The negative margin widens the touch target without moving the digits away from the unit.
+  const inputSize = { width: digitsWidth + 2 * padding, marginHorizontal: -padding };
 
   return (
     <View style={styles.stepper}>
@@ -64,7 +67,7 @@ export function Stepper({
               accessibilityHint={`${min} to ${max} ${unit}`}
               variant="rowTitle"
               maxLength={String(max).length + 1}
-              style={[styles.input, { width: digitsWidth + 2 * INPUT_PADDING }]}
+              style={[styles.input, inputSize]}
             />
             {!!unit && (
               <AppText aria-hidden variant="rowTitle" style={styles.unit}>
@@ -99,7 +102,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minWidth: 72,
   },
-  // The negative margin widens the touch target without moving the digits away from the unit.
-  input: { minHeight: sizes.touchTarget, marginHorizontal: -INPUT_PADDING, textAlign: "center" },
+  input: { minHeight: sizes.touchTarget, textAlign: "center" },
   unit: { pointerEvents: "none" },
 });

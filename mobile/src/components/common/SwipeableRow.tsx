@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { useTheme } from "../../contexts/ThemeContext";
-import { spacing, tones, type Tone } from "../../theme";
+import { tones, type Tone } from "../../theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { PressSuppressionContext, SpringPressable } from "./SpringPressable";
@@ -21,12 +21,16 @@ interface SwipeableRowProps {
   children: ReactNode;
 }
 
+const ACTION_WIDTH = 76;
+
 /** Reveals `actions` on a left swipe. In a recycling list, give it the item's id as its key. */
 export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactNode {
   const { colors } = useTheme();
   const [isSwiped, setIsSwiped] = useState(false);
 
   function renderActions(swipeable: SwipeableMethods): ReactNode {
+    // Most rows are never swiped. Until then, Swipeable needs only the width, which it measures.
+    if (!isSwiped) return <View style={{ width: actions.length * ACTION_WIDTH }} />;
     return (
       <View aria-hidden style={styles.actions}>
         {actions.map(({ label, icon, tone, onPress }) => (
@@ -66,7 +70,6 @@ const styles = StyleSheet.create({
   action: {
     alignItems: "center",
     justifyContent: "center",
-    minWidth: 76,
-    paddingHorizontal: spacing.sm,
+    width: ACTION_WIDTH,
   },
 });

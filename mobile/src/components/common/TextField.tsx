@@ -5,6 +5,7 @@ import { useTheme } from "../../contexts/ThemeContext";
 import { radius, sizes, spacing, typography } from "../../theme";
 import { AppText } from "./AppText";
 import { AppTextInput, type AppTextInputProps } from "./AppTextInput";
+import { EditableText } from "./EditableText";
 import { FieldError } from "./FieldError";
 import { IconButton } from "./IconButton";
 
@@ -17,6 +18,7 @@ export interface TextFieldProps extends Omit<AppTextInputProps, "style" | "secur
   isPassword?: boolean;
 }
 
+/** With `multiline`, a long text wraps and the field grows. It never holds a line break. */
 export function TextField({
   label,
   error,
@@ -38,6 +40,8 @@ export function TextField({
   // The input fills the frame, under the label, so that a tap anywhere in the frame focuses it.
   const paddingTop = spacing.sm + typography.footnote.lineHeight * fontScale;
 
+  const Input = inputProps.multiline ? EditableText : AppTextInput;
+
   return (
     <View style={styles.field}>
       <View style={[styles.frame, frameColors]}>
@@ -49,7 +53,8 @@ export function TextField({
           style={styles.label}>
           {label}
         </AppText>
-        <AppTextInput
+        <Input
+          variant="body"
           aria-label={label}
           accessibilityHint={error ?? hint}
           secureTextEntry={isPassword && !isRevealed}
@@ -63,7 +68,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { paddingTop }]}
+          style={[styles.padding, { paddingTop }, !inputProps.multiline && styles.singleLineInput]}
         />
         {isPassword && (
           <IconButton
@@ -100,13 +105,7 @@ const styles = StyleSheet.create({
     right: spacing.lg,
     pointerEvents: "none",
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.button - 3,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.md,
-    paddingBottom: 7,
-  },
+  padding: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingBottom: 7 },
+  singleLineInput: { flex: 1, minWidth: 0, minHeight: sizes.button - 3 },
   hint: { paddingHorizontal: spacing.xs },
 });

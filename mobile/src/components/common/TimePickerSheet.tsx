@@ -14,7 +14,7 @@ import { TimePicker } from "./TimePicker";
 interface TimePickerSheetProps {
   isVisible: boolean;
   title?: string;
-  time: LocalTime | null;
+  time: LocalTime;
   onSelect(time: LocalTime): void;
   /** Adds a "No time" button. */
   onClear?(): void;
@@ -22,7 +22,6 @@ interface TimePickerSheetProps {
   onClose(): void;
 }
 
-const DEFAULT_TIME = "09:00";
 const SHORTCUT_TIMES = ["09:00", "13:00", "18:00"];
 
 /** To open it over another sheet, render it among that sheet's children. */
@@ -36,7 +35,7 @@ export function TimePickerSheet({
 }: TimePickerSheetProps): ReactNode {
   const { uses24HourClock } = useCalendar();
   const [draftTime, setDraftTime] = useState<LocalTime | null>(null);
-  const shownTime = draftTime ?? time ?? DEFAULT_TIME;
+  const shownTime = draftTime ?? time;
 
   function pickShortcut(shortcutTime: LocalTime): void {
     // A focused input would keep showing its typed digits.

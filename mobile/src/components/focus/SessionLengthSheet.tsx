@@ -3,12 +3,10 @@ import type { ReactNode } from "react";
 import { formatCount } from "../../domain/format";
 import { FOCUS_MINUTES_RANGE } from "../../domain/timer";
 import { Button } from "../common/Button";
-import { Chip } from "../common/Chip";
-import { ChipRow } from "../common/ChipRow";
 import { ListRow } from "../common/ListRow";
+import { MinutesPicker } from "../common/MinutesPicker";
 import { RowGroup } from "../common/RowGroup";
 import { Sheet } from "../common/Sheet";
-import { Stepper } from "../common/Stepper";
 import { UserMascot } from "../common/UserMascot";
 
 interface SessionLengthSheetProps {
@@ -21,7 +19,7 @@ interface SessionLengthSheetProps {
 }
 
 const QUICK_START_MINUTES = 5;
-const PRESET_MINUTES = [15, 25, 45];
+const PRESET_MINUTES = [15, 25, 45, 60];
 
 export function SessionLengthSheet({
   isVisible,
@@ -48,24 +46,11 @@ export function SessionLengthSheet({
           onPress={() => onStart(QUICK_START_MINUTES)}
         />
       </RowGroup>
-      <ChipRow label="Session length">
-        {PRESET_MINUTES.map(presetMinutes => (
-          <Chip
-            key={presetMinutes}
-            label={`${presetMinutes} min`}
-            tone="muted"
-            isLarge
-            isSelected={presetMinutes === minutes}
-            onPress={() => onMinutesChange(presetMinutes)}
-          />
-        ))}
-      </ChipRow>
-      <Stepper
-        label="Length"
-        value={minutes}
-        {...FOCUS_MINUTES_RANGE}
+      <MinutesPicker
+        minutes={minutes}
+        presets={PRESET_MINUTES}
+        range={FOCUS_MINUTES_RANGE}
         step={5}
-        unit="min"
         onChange={onMinutesChange}
       />
     </Sheet>

@@ -14,7 +14,7 @@ import { ListRow } from "../common/ListRow";
 import { RowGroup } from "../common/RowGroup";
 import { Switch } from "../common/Switch";
 import { AddRow } from "../plan/AddRow";
-import { EditableText } from "../plan/EditableText";
+import { EditableText } from "../common/EditableText";
 import { WeekHeader } from "./WeekHeader";
 
 interface DraftTaskRowProps {

@@ -22,7 +22,8 @@ export function GoalRequestForm({ control, onSubmit }: GoalRequestFormProps): Re
         control={control}
         name="title"
         label="Goal"
-        placeholder="Learn guitar, finish the thesis…"
+        placeholder="e.g. Learn guitar"
+        multiline
         returnKeyType="go"
         onSubmitEditing={onSubmit}
       />

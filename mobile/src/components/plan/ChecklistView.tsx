@@ -10,6 +10,7 @@ import { useTaskActions } from "../../hooks/useTaskActions";
 import { useChecklist } from "../../hooks/useTasks";
 import { spacing } from "../../theme";
 import { Button } from "../common/Button";
+import { EmptyPicture } from "../common/EmptyPicture";
 import { EmptyState } from "../common/EmptyState";
 import { FAB_CLEARANCE } from "../common/Fab";
 import { MascotBubble } from "../common/MascotBubble";
@@ -48,6 +49,7 @@ export function ChecklistView(): ReactNode {
         <EmptyState
           title="Nothing planned yet"
           message="One small step is enough for today."
+          picture={<EmptyPicture icons={["calendar", "checkmark-circle"]} />}
           action={{ label: "Add a task", onPress: addTask }}
         />
       </ScrollView>

@@ -6,7 +6,7 @@ import { ESTIMATED_MINUTES_RANGE } from "../../domain/tasks";
 import { Button } from "../common/Button";
 import { ButtonRow } from "../common/ButtonRow";
 import { Sheet } from "../common/Sheet";
-import { MinutesPicker } from "./MinutesPicker";
+import { MinutesPicker } from "../common/MinutesPicker";
 import { ValueRow } from "./ValueRow";
 
 interface EstimateRowProps {

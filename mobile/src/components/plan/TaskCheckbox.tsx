@@ -83,15 +83,10 @@ const styles = StyleSheet.create({
     minHeight: 66,
     paddingVertical: spacing.md,
   },
-  // The link takes the caption's line, so a toggle moves neither the circle nor the rows below.
+  // The link takes the caption's line, so a toggle does not move the circle.
   doneCheckbox: { minHeight: sizes.touchTarget, paddingBottom: 14 },
   doneCircle: { top: 10, marginVertical: -3 },
-  mediaButton: {
-    alignItems: "flex-start",
-    marginLeft: TEXT_INSET,
-    marginTop: -spacing.sm,
-    marginBottom: -2,
-  },
+  mediaButton: { alignItems: "flex-start", marginLeft: TEXT_INSET, marginTop: -22 },
   texts: { flex: 1 },
   doneTitle: { textDecorationLine: "line-through" },
   action: {

@@ -8,7 +8,7 @@ import { spacing } from "../../theme";
 import { Chip } from "../common/Chip";
 import { IconButton } from "../common/IconButton";
 import { SwipeableRow, type SwipeAction } from "../common/SwipeableRow";
-import { useScaledWindowWidth } from "../common/useScaledWindowWidth";
+import { useIsCompactWidth } from "../common/useScaledWindowWidth";
 import { formatTaskCaption, type TaskRowVariant } from "./taskCaption";
 import { TaskCheckbox } from "./TaskCheckbox";
 
@@ -18,9 +18,6 @@ interface TaskRowProps {
   onOpenMenu(item: TaskItem): void;
 }
 
-/** Below this the title needs the play button's space, and the menu starts the task. */
-const MIN_WIDTH_FOR_PLAY_BUTTON = 220;
-
 export const TaskRow = memo(function TaskRow({
   item,
   variant,
@@ -28,7 +25,8 @@ export const TaskRow = memo(function TaskRow({
 }: TaskRowProps): ReactNode {
   const actions = useTaskActions();
   const calendar = useCalendar();
-  const hasSpaceForPlayButton = useScaledWindowWidth() >= MIN_WIDTH_FOR_PLAY_BUTTON;
+  // Without the play button, the menu starts the task.
+  const hasSpaceForPlayButton = !useIsCompactWidth();
   const { task } = item;
   const isEarlier = variant === "earlier";
   const isPlayable = !task.done && !task.skipped && !isEarlier && task.dueDate <= calendar.today;

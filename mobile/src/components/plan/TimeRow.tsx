@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
 
-import type { LocalTime } from "../../domain/dates";
+import { getLocalTime, HOUR_MS, type LocalTime } from "../../domain/dates";
 import { formatTime } from "../../domain/format";
 import { useCalendar } from "../../hooks/useCalendar";
+import { useCurrentMinute } from "../../hooks/useCurrentMinute";
 import type { IconName } from "../common/Icon";
 import { TimePickerSheet } from "../common/TimePickerSheet";
 import { ValueRow } from "./ValueRow";
@@ -15,9 +16,10 @@ interface TimeRowProps {
   onChange(time: LocalTime | null): void;
 }
 
-/** An optional time of day, for a `RowGroup`. */
+/** An optional time of day, for a `RowGroup`. Without one, the picker opens at the next hour. */
 export function TimeRow({ label, icon, time, onChange }: TimeRowProps): ReactNode {
-  const { uses24HourClock } = useCalendar();
+  const { timeZone, uses24HourClock } = useCalendar();
+  const nextHour = getLocalTime(useCurrentMinute() + HOUR_MS, timeZone).slice(0, 2);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   function openPicker(): void {
@@ -36,7 +38,7 @@ export function TimeRow({ label, icon, time, onChange }: TimeRowProps): ReactNod
       />
       <TimePickerSheet
         isVisible={isPickerVisible}
-        time={time}
+        time={time ?? `${nextHour}:00`}
         onSelect={onChange}
         onClear={() => onChange(null)}
         onClose={() => setIsPickerVisible(false)}

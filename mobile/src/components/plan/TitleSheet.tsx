@@ -49,8 +49,8 @@ export function TitleSheet({
         control={control}
         name="value"
         label={label}
+        multiline
         autoFocus
-        returnKeyType="done"
         onSubmitEditing={() => void submitValue()}
       />
     </Sheet>

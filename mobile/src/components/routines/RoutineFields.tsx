@@ -37,8 +37,8 @@ export function RoutineFields({ form, canPause }: RoutineFieldsProps): ReactNode
         control={control}
         name="title"
         label="Name"
-        placeholder="Leaving the house"
-        returnKeyType="done"
+        placeholder="e.g. Leaving the house"
+        multiline
       />
       <Card style={styles.schedule}>
         <TimeRow label="Starts at" time={startTime.value} onChange={startTime.onChange} />

@@ -12,7 +12,7 @@ import { Card } from "../common/Card";
 import { ListRow } from "../common/ListRow";
 import { Sheet } from "../common/Sheet";
 import { AddRow } from "../plan/AddRow";
-import { MinutesPicker } from "../plan/MinutesPicker";
+import { MinutesPicker } from "../common/MinutesPicker";
 import { type StepDrag, StepRow } from "./StepRow";
 
 const DEFAULT_STEP_MINUTES = 5;

@@ -13,7 +13,7 @@ import { spacing, springConfig } from "../../theme";
 import { Chip } from "../common/Chip";
 import { FieldError } from "../common/FieldError";
 import { IconButton } from "../common/IconButton";
-import { EditableText } from "../plan/EditableText";
+import { EditableText } from "../common/EditableText";
 import { getDropIndex } from "./dropIndex";
 
 export interface StepDrag {

@@ -13,6 +13,8 @@ import { findPeakIndex, type ChartBar } from "./statsLabels";
 
 interface BarChartProps {
   bars: ChartBar[];
+  /** A new value resets the selection and grows the bars again. The canvas stays mounted. */
+  periodKey: string;
   /** The chart in one sentence, for screen readers. It is shown when every bar is empty. */
   summary: string;
 }
@@ -28,11 +30,12 @@ const MIN_SCALE_MINUTES = 30;
 const MAX_LABEL_SCALE = 1.3;
 
 /** A tap or a horizontal drag selects a bar and shows its value. The tallest starts selected. */
-export function BarChart({ bars, summary }: BarChartProps): ReactNode {
+export function BarChart({ bars, periodKey, summary }: BarChartProps): ReactNode {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const [width, setWidth] = useState(0);
-  const [pickedIndex, setPickedIndex] = useState<number | null>(null);
+  const [pick, setPick] = useState<{ periodKey: string; index: number } | null>(null);
+  const pickedIndex = pick?.periodKey === periodKey ? pick.index : null;
   const peakIndex = findPeakIndex(bars);
   const selectedIndex = peakIndex === null ? -1 : (pickedIndex ?? peakIndex);
   const selectedBar = bars[selectedIndex];
@@ -60,7 +63,7 @@ export function BarChart({ bars, summary }: BarChartProps): ReactNode {
   function selectBar(index: number): void {
     if (index === selectedIndex || !bars[index]) return;
     haptics.playHaptic("selection");
-    setPickedIndex(index);
+    setPick({ periodKey, index });
   }
 
   function renderValueLabel(bar: ChartBar): ReactNode {
@@ -105,7 +108,7 @@ export function BarChart({ bars, summary }: BarChartProps): ReactNode {
           )}
           {bars.map((bar, index) => (
             <AnimatedBar
-              key={index}
+              key={`${periodKey}:${index}`}
               x={index * columnWidth}
               baselineY={PLOT_HEIGHT}
               width={barWidth}

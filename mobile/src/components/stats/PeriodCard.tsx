@@ -48,8 +48,7 @@ export function PeriodCard({ segment, stats, onShift, onStartFocus }: PeriodCard
         </View>
       ) : (
         <BarChart
-          // A new period resets the selection and grows the bars again.
-          key={`${segment}:${stats.period.startDate}`}
+          periodKey={`${segment}:${stats.period.startDate}`}
           bars={bars}
           summary={summarizeChart(segment, bars)}
         />

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { ActiveRunPanel } from "../../components/attack/ActiveRunPanel";
 import { TimeAttackTile } from "../../components/attack/TimeAttackTile";
@@ -11,6 +12,7 @@ import { FocusHeader } from "../../components/focus/FocusHeader";
 import { FocusTask } from "../../components/focus/FocusTask";
 import { IdleNotice } from "../../components/focus/IdleNotice";
 import { ParkThoughtButton } from "../../components/focus/ParkThoughtButton";
+import { SessionLengthSheet } from "../../components/focus/SessionLengthSheet";
 import { StartControls } from "../../components/focus/StartControls";
 import { TimerControls } from "../../components/focus/TimerControls";
 import { TimerDial } from "../../components/focus/TimerDial";
@@ -23,6 +25,7 @@ import { useUser } from "../../hooks/useUser";
 import type { FocusStackParamList, TabScreenProps } from "../../navigation/routes";
 import { ensureTaskStored } from "../../store/tasks";
 import { startSession } from "../../store/timer";
+import { sizes } from "../../theme";
 
 export function FocusScreen({
   navigation,
@@ -33,7 +36,9 @@ export function FocusScreen({
   const timer = useAppSelector(state => state.timer.current);
   const run = useActiveRun();
   const [pickedMinutes, setPickedMinutes] = useState<number | null>(null);
+  const [isLengthSheetVisible, setIsLengthSheetVisible] = useState(false);
   const nextTask = useNextTask(route.params?.taskId);
+  const { height, fontScale } = useWindowDimensions();
   useKeepAwake(timer.phase !== "idle" && !timer.countdown.isPaused);
 
   if (!user) return null;
@@ -43,9 +48,23 @@ export function FocusScreen({
     if (nextTask.task && !dispatch(ensureTaskStored(nextTask.task))) return;
     dispatch(startSession({ focusMinutes, taskId: nextTask.task?.id }));
     setPickedMinutes(null);
+    setIsLengthSheetVisible(false);
   }
 
-  function renderTimer(defaultMinutes: number): ReactNode {
+  // Where the ring and the cards fill the window, the controls would be scrolled out of view.
+  const areControlsPinned = height / fontScale < sizes.shortWindow;
+  const controls =
+    timer.phase === "idle" ? (
+      <StartControls
+        minutes={nextSessionMinutes}
+        onStart={() => startTimer(nextSessionMinutes)}
+        onChangeLength={() => setIsLengthSheetVisible(true)}
+      />
+    ) : (
+      <TimerControls timer={timer} />
+    );
+
+  function renderTimer(): ReactNode {
     return (
       <>
         <TimerDial timer={timer} nextSessionMinutes={nextSessionMinutes} />
@@ -56,22 +75,15 @@ export function FocusScreen({
           nextTask={nextTask.task}
           onPick={taskId => navigation.setParams({ taskId })}
         />
-        {timer.phase === "idle" ? (
+        {!areControlsPinned && controls}
+        {timer.phase === "idle" && (
           <>
-            <StartControls
-              minutes={nextSessionMinutes}
-              defaultMinutes={defaultMinutes}
-              onMinutesChange={setPickedMinutes}
-              onStart={startTimer}
-            />
             <IdleNotice />
             <ButtonRow>
               <TodayTile onPress={() => navigation.navigate("Stats", { segment: "day" })} />
               <TimeAttackTile />
             </ButtonRow>
           </>
-        ) : (
-          <TimerControls timer={timer} />
         )}
       </>
     );
@@ -84,14 +96,23 @@ export function FocusScreen({
           onOpenAlbum={() => navigation.navigate("AlbumTab")}
           onOpenStats={() => navigation.navigate("Stats")}
         />
-      }>
-      {run ? <ActiveRunPanel run={run} /> : renderTimer(user.focusMinutes)}
+      }
+      footer={areControlsPinned && !run && controls}>
+      {run ? <ActiveRunPanel run={run} /> : renderTimer()}
       <NotificationPermissionNotice
         isNeeded={timer.phase === "focus"}
         reason="Pip can tell you when time is up, even with your phone locked."
         consequence="The timer keeps running, but you won't hear it end outside the app."
       />
       <ParkThoughtButton isShown={timer.phase === "focus" || run !== null} />
+      <SessionLengthSheet
+        isVisible={isLengthSheetVisible}
+        minutes={nextSessionMinutes}
+        defaultMinutes={user.focusMinutes}
+        onMinutesChange={setPickedMinutes}
+        onStart={startTimer}
+        onClose={() => setIsLengthSheetVisible(false)}
+      />
     </Screen>
   );
 }

@@ -20,8 +20,8 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date("2027-01-13T09:00+01:00") });
 });
 
-async function openGoal() {
-  const phone = await openPlan(({ dispatch }) => dispatch(createGoal(GOAL_ID, DRAFT)));
+async function openGoal(draft = DRAFT) {
+  const phone = await openPlan(({ dispatch }) => dispatch(createGoal(GOAL_ID, draft)));
   await pressByRole("button", "Goals");
   await pressByRole("button", /^Learn guitar, 0 of 3 tasks done/);
   return phone;
@@ -48,6 +48,17 @@ test("adds a task to a week", async () => {
       weekIndex: 1,
       dueDate: "2027-01-18",
     }),
+  );
+});
+
+test("dates the first task of an empty week to that week's Monday", async () => {
+  const phone = await openGoal({ ...DRAFT, weeks: 3, startsNextWeek: true });
+  await pressByRole("button", "Add a task to week 3");
+  await typeInto("Task", "Record it");
+  await pressByRole("button", "Save");
+
+  expect(phone.listRows("tasks")).toContainEqual(
+    expect.objectContaining({ title: "Record it", dueDate: "2027-02-01" }),
   );
 });
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { EmptyPicture } from "../../components/common/EmptyPicture";
 import { EmptyState } from "../../components/common/EmptyState";
 import { Fab } from "../../components/common/Fab";
 import { Screen } from "../../components/common/Screen";
@@ -22,6 +23,7 @@ export function GoalsScreen({
         <EmptyState
           title="Big things start small"
           message="Name a goal, and get a few small tasks for each week."
+          picture={<EmptyPicture icons={["footsteps", "flag"]} tone="insight" />}
           action={action}
         />
       )}

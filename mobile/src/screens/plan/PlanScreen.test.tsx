@@ -114,6 +114,15 @@ describe("the checklist", () => {
     expect(await screen.findByRole("heading", { name: "Friday 22 January" })).toBeOnTheScreen();
   });
 
+  test("keeps a later tick when a move is undone", async () => {
+    const phone = await openPlanWithTasks({});
+    await chooseTaskOption(TITLE, "Move to tomorrow");
+    await pressByRole("checkbox", TITLE);
+    await pressByRole("button", "Undo");
+
+    expect(phone.listRows("tasks")).toMatchObject([{ dueDate: TODAY, done: true }]);
+  });
+
   test("restores a deleted task on Undo", async () => {
     await openPlanWithTasks({});
     await chooseTaskOption(TITLE, "Delete");
@@ -159,6 +168,25 @@ describe("the task editor", () => {
     expect(phone.listRows("tasks")).toMatchObject([
       { scheduledTime: "13:00", notifyAtTime: true, estimatedMinutes: 15 },
     ]);
+  });
+
+  test("proposes the next full hour as the time", async () => {
+    const phone = await openPlanWithTasks({});
+    await chooseTaskOption(TITLE, "Edit");
+    await pressByRole("button", "Time, Any time");
+    await pressByRole("button", "Set time");
+    await pressByRole("button", "Save");
+
+    expect(phone.listRows("tasks")).toMatchObject([{ scheduledTime: "10:00" }]);
+  });
+
+  test("stores a pasted line break as a space", async () => {
+    const phone = await openPlan();
+    await chooseFromAddMenu("New task");
+    await userEvent.paste(await screen.findByLabelText("Task"), "Buy stamps\r\nand envelopes");
+    await pressByRole("button", "Save");
+
+    expect(phone.listRows("tasks")).toMatchObject([{ title: "Buy stamps and envelopes" }]);
   });
 
   test("names the day of a task planned for later", async () => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { EmptyPicture } from "../../components/common/EmptyPicture";
 import { EmptyState } from "../../components/common/EmptyState";
 import { Fab } from "../../components/common/Fab";
 import { Button } from "../../components/common/Button";
@@ -23,9 +24,10 @@ export function RoutinesScreen({
         <EmptyState
           title="Same steps, less deciding"
           message="Pick one to start from, then make it yours."
-        />
-        <TemplatePicker onSelect={draft => navigation.navigate("RoutineEditor", { draft })} />
-        <Button label="Make my own" variant="text" onPress={addRoutine} />
+          picture={<EmptyPicture icons={["sunny", "repeat"]} />}>
+          <TemplatePicker onSelect={draft => navigation.navigate("RoutineEditor", { draft })} />
+          <Button label="Make my own" variant="text" onPress={addRoutine} />
+        </EmptyState>
       </Screen>
     );
   }

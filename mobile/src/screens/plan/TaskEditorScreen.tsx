@@ -100,8 +100,8 @@ export function TaskEditorScreen({ navigation, route }: RootScreenProps<"TaskEdi
         name="title"
         label="Task"
         placeholder="What's one small step?"
+        multiline
         autoFocus={!task}
-        returnKeyType="done"
         onSubmitEditing={() => void saveTask()}
       />
       <RowGroup>

@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
 
 import { formatDuration } from "../../domain/format";
-import { Chip } from "../common/Chip";
-import { ChipRow } from "../common/ChipRow";
-import { Stepper } from "../common/Stepper";
+import { Chip } from "./Chip";
+import { ChipRow } from "./ChipRow";
+import { Stepper } from "./Stepper";
 
 interface MinutesPickerProps {
   minutes: number;
   presets: number[];
   range: { min: number; max: number };
+  step?: number;
   onChange(minutes: number): void;
 }
 
@@ -17,6 +18,7 @@ export function MinutesPicker({
   minutes,
   presets,
   range,
+  step,
   onChange,
 }: MinutesPickerProps): ReactNode {
   return (
@@ -32,7 +34,14 @@ export function MinutesPicker({
           />
         ))}
       </ChipRow>
-      <Stepper label="Length" value={minutes} {...range} unit="min" onChange={onChange} />
+      <Stepper
+        label="Length"
+        value={minutes}
+        {...range}
+        step={step}
+        unit="min"
+        onChange={onChange}
+      />
     </>
   );
 }
