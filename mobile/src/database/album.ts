@@ -10,6 +10,12 @@ import { readFirstSessionStart, readFocusTotals } from "./totals";
 /** The highest level whose level-up this phone has shown, or that the account had at sign-in. */
 export const celebratedLevelValue = defineLocalValue("celebratedLevel", 1);
 
+interface EntryResult {
+  item_json: string;
+  task_title: string | null;
+  has_local_thumbnail: number;
+}
+
 const IS_IN_RANGE = "taken_at >= ? AND taken_at < ?";
 const NO_LIMIT = -1;
 
@@ -28,8 +34,9 @@ export function readAlbumEntries(
   range: TimeRange,
   limit: number = NO_LIMIT,
 ): AlbumEntry[] {
-  const results = database.selectAll<{ item_json: string; has_local_thumbnail: number }>(
-    `SELECT item_json, id IN (SELECT id FROM local_thumbnails) AS has_local_thumbnail
+  const results = database.selectAll<EntryResult>(
+    `SELECT item_json, id IN (SELECT id FROM local_thumbnails) AS has_local_thumbnail,
+       (SELECT row_json ->> 'title' FROM tasks WHERE tasks.id = task_id) AS task_title
      FROM album_entries WHERE ${IS_IN_RANGE} ORDER BY taken_at DESC, id LIMIT ?`,
     [...getBounds(range), limit],
   );
@@ -38,6 +45,7 @@ export function readAlbumEntries(
     return {
       id: item.id,
       taskId: item.taskId,
+      taskTitle: result.task_title,
       kind: item.kind,
       takenAt: item.takenAt,
       durationSeconds: item.durationSeconds ?? null,
@@ -66,10 +74,14 @@ export function countTaskEntries(database: Database, taskId: string): number {
 
 /** The times of the first entry, the last entry and the first focus session, where they exist. */
 export function readHistoryTimes(database: Database): number[] {
-  const [bounds] = database.selectAll<{ first: string | null; last: string | null }>(
-    "SELECT min(taken_at) AS first, max(taken_at) AS last FROM album_entries",
-  );
-  const entryTimes = bounds?.first && bounds.last ? [bounds.first, bounds.last] : [];
+  // min() and max() would scan the view, while ORDER BY with LIMIT uses the index under it.
+  const entryTimes = ["ASC", "DESC"]
+    .flatMap(direction =>
+      database.selectAll<{ taken_at: string }>(
+        `SELECT taken_at FROM album_entries ORDER BY taken_at ${direction} LIMIT 1`,
+      ),
+    )
+    .map(result => Date.parse(result.taken_at));
   const firstSessionStart = readFirstSessionStart(database);
-  return [...entryTimes.map(Date.parse), ...(firstSessionStart ? [firstSessionStart] : [])];
+  return [...entryTimes, ...(firstSessionStart ? [firstSessionStart] : [])];
 }

@@ -6,6 +6,8 @@ import { getPeriod, getTimeRange, type TimeRange } from "./stats";
 export interface AlbumEntry {
   id: string;
   taskId: string;
+  /** Null when the task was deleted. Its photos stay in the album. */
+  taskTitle: string | null;
   kind: MediaKind;
   takenAt: string;
   durationSeconds: number | null;

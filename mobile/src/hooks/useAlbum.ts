@@ -5,7 +5,6 @@ import {
   readHistoryTimes,
 } from "../database/album";
 import { readQueuedUploads } from "../database/mediaQueue";
-import { getRow } from "../database/rows";
 import {
   type AlbumBounds,
   type AlbumEntry,
@@ -20,10 +19,10 @@ import { useLocalQuery } from "./useLocalQuery";
 import { useAppSelector } from "./useStore";
 
 /** The entries of the month that contains `date`, newest first. */
-export function useAlbumEntries(date: LocalDate): AlbumEntry[] {
+export function useAlbumEntries(date: LocalDate, limit?: number): AlbumEntry[] {
   const range = getMonthRange(date, useCalendar().timeZone);
-  return useLocalQuery(["albumEntries", range], ["albumItems"], database =>
-    readAlbumEntries(database, range),
+  return useLocalQuery(["albumEntries", range, limit], ["albumItems", "tasks"], database =>
+    readAlbumEntries(database, range, limit),
   );
 }
 
@@ -60,14 +59,5 @@ export function useUploadProgress(id: string): number | null {
 export function useTaskEntryCount(taskId: string): number {
   return useLocalQuery(["taskEntryCount", taskId], ["albumItems"], database =>
     countTaskEntries(database, taskId),
-  );
-}
-
-/** Null when the task was deleted. Its photos stay in the album. */
-export function useTaskTitle(taskId: string): string | null {
-  return useLocalQuery(
-    ["taskTitle", taskId],
-    ["tasks"],
-    database => getRow(database, "tasks", taskId)?.title ?? null,
   );
 }

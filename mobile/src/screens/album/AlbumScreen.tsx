@@ -30,6 +30,7 @@ const UNITS = [
 ] as const;
 
 const COLUMN_COUNT = 3;
+const PAGE_SIZE = 20 * COLUMN_COUNT;
 /** Half the gap between two tiles. */
 const CELL_PADDING = 3;
 
@@ -42,7 +43,8 @@ export function AlbumScreen({
   // Null follows the current month, also when it changes at midnight.
   const [chosenMonth, setChosenMonth] = useState<LocalDate | null>(null);
   const month = chosenMonth ?? currentMonth;
-  const entries = useAlbumEntries(month);
+  const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
+  const entries = useAlbumEntries(month, entryLimit);
   const isYear = unit === "year";
 
   const openViewer = useCallback(
@@ -53,6 +55,11 @@ export function AlbumScreen({
 
   function chooseMonth(nextMonth: LocalDate | null): void {
     setChosenMonth(nextMonth === currentMonth ? null : nextMonth);
+    setEntryLimit(PAGE_SIZE);
+  }
+
+  function loadNextPage(): void {
+    if (entries.length === entryLimit) setEntryLimit(entryLimit + PAGE_SIZE);
   }
 
   function openMonth(openedMonth: LocalDate): void {
@@ -101,6 +108,7 @@ export function AlbumScreen({
             <EntryTile entry={item} onOpen={openViewer} />
           </View>
         )}
+        onEndReached={loadNextPage}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={
           isYear ? (
