@@ -16,7 +16,8 @@ export interface TimeSettings {
 
 /** `pattern` uses moment's tokens, such as "dddd D MMMM". */
 export function formatDate(date: LocalDate, pattern: string): string {
-  return moment.utc(date).format(pattern);
+  // Date.parse is several times faster than moment's parser, and lists format a date per row.
+  return moment.utc(Date.parse(date)).format(pattern);
 }
 
 /** "Today", "Tomorrow", "Yesterday" or "Monday 18 January", with the year when it is another. */
