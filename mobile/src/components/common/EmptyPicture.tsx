@@ -25,7 +25,10 @@ export function EmptyPicture({ icons, tone = "primary" }: EmptyPictureProps): Re
     <View
       aria-hidden
       style={[styles.circle, { width: size, height: size, backgroundColor: colors[container] }]}>
-      <UserMascot size={Math.round(size * 0.78)} />
+      {/* The artwork leaves room above Pip for the later levels. */}
+      <View style={{ marginTop: -size * 0.1 }}>
+        <UserMascot size={Math.round(size * 0.8)} />
+      </View>
       {icons.map((icon, index) => (
         <View
           key={icon}

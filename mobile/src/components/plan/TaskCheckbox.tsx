@@ -83,9 +83,9 @@ const styles = StyleSheet.create({
     minHeight: 66,
     paddingVertical: spacing.md,
   },
-  // The link takes the caption's line, so a toggle does not move the circle.
-  doneCheckbox: { minHeight: sizes.touchTarget, paddingBottom: 14 },
-  doneCircle: { top: 10, marginVertical: -3 },
+  // The link takes the caption's line, and the circle stays centered on both lines.
+  doneCheckbox: { minHeight: sizes.touchTarget, paddingTop: 14 },
+  doneCircle: { top: 11, marginVertical: -3 },
   mediaButton: { alignItems: "flex-start", marginLeft: TEXT_INSET, marginTop: -22 },
   texts: { flex: 1 },
   doneTitle: { textDecorationLine: "line-through" },

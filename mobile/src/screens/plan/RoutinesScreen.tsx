@@ -23,7 +23,7 @@ export function RoutinesScreen({
       <Screen header={header}>
         <EmptyState
           title="Same steps, less deciding"
-          message="Pick one to start from, then make it yours."
+          message="Pick one, then make it yours."
           picture={<EmptyPicture icons={["sunny", "repeat"]} />}>
           <TemplatePicker onSelect={draft => navigation.navigate("RoutineEditor", { draft })} />
           <Button label="Make my own" variant="text" onPress={addRoutine} />

@@ -100,9 +100,9 @@ export function ReminderEditorScreen({
         control={form.control}
         name="title"
         label="Remind me to"
-        placeholder={trigger === "time" ? "e.g. take medication" : "e.g. grab my keys"}
+        placeholder={trigger === "time" ? "e.g. Take medication" : "e.g. Grab my keys"}
+        multiline
         autoFocus={!reminderId}
-        returnKeyType="done"
       />
       <SegmentedControl
         label="Trigger"

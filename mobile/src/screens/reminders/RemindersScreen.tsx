@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { EmptyPicture } from "../../components/common/EmptyPicture";
 import { EmptyState } from "../../components/common/EmptyState";
 import { Fab } from "../../components/common/Fab";
 import { Notice } from "../../components/common/Notice";
@@ -110,7 +111,8 @@ export function RemindersScreen({
       {items.length === 0 && (
         <EmptyState
           title="No reminders yet"
-          message="Medication, keys, the bins: Pip remembers, and asks again if you're busy."
+          message="Pills, keys, bins: Pip remembers, and asks again if you're busy."
+          picture={<EmptyPicture icons={["location", "alarm"]} tone="break" />}
           action={{ label: "New reminder", onPress: openEditor }}
         />
       )}
