@@ -23,7 +23,10 @@ export interface Deletion {
   deletedId: string;
 }
 
-export type Change = RowChange | Deletion;
+export type Change = (RowChange | Deletion) & {
+  /** Outranks only the version that it was made on, so any edit on another phone wins. */
+  isBackdated?: boolean;
+};
 
 /** An edit always outranks the version that it was made on, even on a slow clock. */
 function getUpdatedAt(previousRow: StoredRow | null, serverNow: number): string {
@@ -39,7 +42,7 @@ function createTombstone(id: string, previousRow: StoredRow | null, updatedAt: s
 function createRow(database: Database, change: Change, serverNow: number): StoredRow {
   const id = "row" in change ? change.row.id : change.deletedId;
   const previousRow = getStoredRow(database, change.collection, id);
-  const updatedAt = getUpdatedAt(previousRow, serverNow);
+  const updatedAt = getUpdatedAt(previousRow, change.isBackdated ? 0 : serverNow);
   if ("deletedId" in change) return createTombstone(id, previousRow, updatedAt);
   return { ...change.row, updatedAt: change.fixedUpdatedAt ?? updatedAt, deletedAt: null };
 }

@@ -28,15 +28,16 @@ export function readUntouchedRoutineDays(
   startDate: LocalDate,
   endDate: LocalDate,
 ): PlanTask[] {
-  const storedDays = database.selectAll<{ routineId: string; routineDate: LocalDate }>(
-    `SELECT routine_id AS routineId, routine_date AS routineDate
+  const storedDays = database.selectAll<Pick<PlanTask, "id" | "routineId" | "routineDate">>(
+    `SELECT id, routine_id AS routineId, routine_date AS routineDate
      FROM tasks WHERE routine_date >= ? AND routine_date < ?`,
     [startDate, endDate],
   );
-  const storedKeys = new Set(storedDays.map(getDayKey));
+  // Another client's day has a random id, and a deleted routine's reopened day has no routineId.
+  const storedKeys = new Set(storedDays.flatMap(day => [day.id, getDayKey(day)]));
   return readRoutines(database)
     .flatMap(routine => listRoutineDays(routine, startDate, endDate))
-    .filter(day => !storedKeys.has(getDayKey(day)));
+    .filter(day => !storedKeys.has(day.id) && !storedKeys.has(getDayKey(day)));
 }
 
 export function readConsistency(

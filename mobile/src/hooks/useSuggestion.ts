@@ -1,14 +1,13 @@
-import { v5 as generateNameBasedId } from "uuid";
-
+import { getRow } from "../database/rows";
+import { readSuggestedTaskId } from "../database/suggestedTask";
 import { getLocalTime, getWeekday } from "../domain/dates";
 import { type Findings, type Suggestion, suggestSession } from "../domain/insights";
-import { createTask } from "../store/tasks";
+import { addSuggestedTask } from "../store/insights";
 import { useCalendar } from "./useCalendar";
 import { useCurrentMinute } from "./useCurrentMinute";
 import type { Insights } from "./useInsights";
+import { useLocalQuery } from "./useLocalQuery";
 import { useAppDispatch } from "./useStore";
-import { useTask } from "./useTasks";
-import { useUser } from "./useUser";
 
 interface TodaySuggestion {
   /** Null when the day has no suitable time left. */
@@ -23,7 +22,6 @@ export function useSuggestion(
   findings: Findings,
 ): TodaySuggestion {
   const dispatch = useAppDispatch();
-  const user = useUser();
   const { today, timeZone } = useCalendar();
   const time = getLocalTime(useCurrentMinute(), timeZone);
 
@@ -31,22 +29,17 @@ export function useSuggestion(
     aiInsight?.isFromToday && aiInsight.todaySuggestion.start >= time
       ? aiInsight.todaySuggestion
       : suggestSession(history, findings, getWeekday(today), time);
-  // The same on every tap and on every phone, so that a suggestion becomes one task.
-  const taskId = user && suggestion && generateNameBasedId(`${today}T${suggestion.start}`, user.id);
-  const task = useTask(taskId);
+  const task = useLocalQuery(["suggestedTask", today, suggestion?.start], ["tasks"], database => {
+    const taskId = suggestion && readSuggestedTaskId(database, today, suggestion.start);
+    return taskId ? getRow(database, "tasks", taskId) : null;
+  });
 
-  function addToToday(): void {
-    if (!suggestion || !taskId) return;
-    dispatch(
-      createTask({
-        id: taskId,
-        title: "Focus session",
-        scheduledTime: suggestion.start,
-        estimatedMinutes: suggestion.minutes,
-        notifyAtTime: true,
-      }),
-    );
-  }
-
-  return { suggestion, isAdded: task !== null, addToToday };
+  return {
+    // An added suggestion keeps the time at which it was added.
+    suggestion: suggestion && { ...suggestion, start: task?.scheduledTime ?? suggestion.start },
+    isAdded: task !== null,
+    addToToday() {
+      if (suggestion) dispatch(addSuggestedTask(suggestion));
+    },
+  };
 }

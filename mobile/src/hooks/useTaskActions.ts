@@ -4,7 +4,15 @@ import { useShowSnackbar } from "../contexts/SnackbarContext";
 import type { LocalDate } from "../domain/dates";
 import { formatCount, formatRelativeDate } from "../domain/format";
 import type { PlanTask, TaskItem } from "../domain/tasks";
-import { deleteTask, ensureTaskStored, putTasks, setTaskDone, updateTasks } from "../store/tasks";
+import {
+  deleteTask,
+  ensureTaskStored,
+  restoreDueDates,
+  restoreTask,
+  setTaskDone,
+  updateTasks,
+} from "../store/tasks";
+import type { AppThunk } from "../store/types";
 import { useCalendar } from "./useCalendar";
 import { usePlayRoutine } from "./useRun";
 import { useAppDispatch, useAppSelector } from "./useStore";
@@ -14,6 +22,7 @@ export interface TaskActions {
   /** For a task from an earlier day, which would otherwise leave the checklist. */
   completeTaskToday(task: PlanTask): void;
   moveTasks(tasks: PlanTask[], dueDate: LocalDate): void;
+  /** A routine's day is skipped instead, since the routine would list a deleted day again. */
   removeTask(task: PlanTask): void;
   restoreSkippedTask(task: PlanTask): void;
   /** Plays a routine that has steps, and opens Focus with any other task linked. */
@@ -30,28 +39,32 @@ export function useTaskActions(): TaskActions {
   const { today } = useCalendar();
   const isTimerIdle = useAppSelector(state => state.timer.current.phase === "idle");
 
-  function offerUndo(text: string, previousTasks: PlanTask[]): void {
-    // A pulled row can lack these fields, and the server keeps its value for an absent one.
-    const rows = previousTasks.map(task => ({ doneAt: null, skipped: false, ...task }));
-    showSnackbar({ text, action: { label: "Undo", onPress: () => dispatch(putTasks(rows)) } });
+  function offerUndo(text: string, undo: AppThunk<boolean>): void {
+    showSnackbar({ text, action: { label: "Undo", onPress: () => dispatch(undo) } });
+  }
+
+  function skipDay(task: PlanTask): void {
+    if (!dispatch(updateTasks([task], { skipped: true }))) return;
+    offerUndo("Skipped this time", updateTasks([task], { skipped: false }));
   }
 
   return {
     toggleTask: task => dispatch(setTaskDone(task, !task.done)),
     completeTaskToday(task) {
       if (dispatch(setTaskDone(task, true, { dueDate: today }))) {
-        offerUndo("Done. It counts for today.", [task]);
+        const previousFields = { done: false, doneAt: null, dueDate: task.dueDate };
+        offerUndo("Done. It counts for today.", updateTasks([task], previousFields));
       }
     },
     moveTasks(tasks, dueDate) {
       if (!dispatch(updateTasks(tasks, { dueDate }))) return;
       const subject = tasks.length === 1 ? "Moved" : `${formatCount(tasks.length, "task")} moved`;
-      offerUndo(`${subject} to ${formatRelativeDate(dueDate, today)}`, tasks);
+      offerUndo(`${subject} to ${formatRelativeDate(dueDate, today)}`, restoreDueDates(tasks));
     },
     removeTask(task) {
-      if (dispatch(deleteTask(task))) {
-        offerUndo(task.routineId ? "Skipped this time" : "Task deleted", [task]);
-      }
+      if (task.routineId) return skipDay(task);
+      const deletedTask = dispatch(deleteTask(task.id));
+      if (deletedTask) offerUndo("Task deleted", restoreTask(deletedTask));
     },
     restoreSkippedTask: task => dispatch(updateTasks([task], { skipped: false })),
     playTask({ task, stepCount }) {

@@ -1,5 +1,6 @@
 import { createSignedInPhone } from "../../dev/testing/testPhone";
-import { createGoal, deleteGoal, putGoal } from "./goals";
+import { createOfflinePair, reconnectPhones } from "../../dev/testing/twoPhones";
+import { createGoal, deleteGoal, restoreGoal } from "./goals";
 import { setTaskDone } from "./tasks";
 
 const GOAL_ID = "5b0f1c1e-6d0a-4b0e-9a55-0c7d1f2a3b4c";
@@ -68,7 +69,40 @@ test("undoing the deletion restores the goal and its tasks", async () => {
   phone.dispatch(createGoal(GOAL_ID, DRAFT));
   const [goal] = phone.listRows("goals");
   const deletedTasks = phone.dispatch(deleteGoal(GOAL_ID));
-  phone.dispatch(putGoal(goal, deletedTasks));
+  await phone.synchronize();
+  phone.dispatch(restoreGoal(goal, deletedTasks));
+  await phone.synchronize();
 
+  expect(countRows(phone.api)).toEqual({ goals: 1, tasks: 4 });
   expect(countRows(phone)).toEqual({ goals: 1, tasks: 4 });
+});
+
+describe("a task that another phone completed offline", () => {
+  async function createPhonesWithCompletion() {
+    const firstPhone = await createSignedInPhone();
+    firstPhone.dispatch(createGoal(GOAL_ID, DRAFT));
+    const phones = await createOfflinePair(firstPhone);
+    jest.setSystemTime(new Date("2027-01-11T10:00+01:00"));
+    phones[1].dispatch(setTaskDone(phones[1].listRows("tasks")[0], true));
+    jest.setSystemTime(new Date("2027-01-11T11:00+01:00"));
+    return phones;
+  }
+
+  test("survives a later deletion of its goal", async () => {
+    const phones = await createPhonesWithCompletion();
+    phones[0].dispatch(deleteGoal(GOAL_ID));
+    await reconnectPhones(phones);
+
+    expect(phones[0].listRows("tasks")).toMatchObject([{ done: true }]);
+  });
+
+  test("stays done when that deletion is undone", async () => {
+    const phones = await createPhonesWithCompletion();
+    const [goal] = phones[0].listRows("goals");
+    const deletedTasks = phones[0].dispatch(deleteGoal(GOAL_ID));
+    await reconnectPhones(phones);
+    phones[0].dispatch(restoreGoal(goal, deletedTasks));
+
+    expect(phones[0].listRows("tasks").filter(task => task.done)).toHaveLength(1);
+  });
 });

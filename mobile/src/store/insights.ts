@@ -1,8 +1,12 @@
 import { generateInsight } from "../api/generated";
 import { putRows } from "../database/rows";
+import { readSuggestedTaskId } from "../database/suggestedTask";
+import type { Suggestion } from "../domain/insights";
+import { buildTask } from "../domain/tasks";
 import { throwIfAborted } from "../sync/synchronize";
 import { dataChanged } from "./events";
 import { requestSync } from "./sync";
+import { ensureTaskStored } from "./tasks";
 import type { AppThunk } from "./types";
 
 interface InsightRequest {
@@ -29,5 +33,16 @@ export function fetchInsight({
     throwIfAborted(signal);
     putRows(database, "insights", [data]);
     dispatch(dataChanged(["insights"]));
+  };
+}
+
+export function addSuggestedTask({ start, minutes }: Suggestion): AppThunk {
+  return (dispatch, getState, { services: { database } }) => {
+    const { today } = getState().device.calendar;
+    const id = readSuggestedTaskId(database, today, start);
+    if (!id) return;
+    const schedule = { dueDate: today, scheduledTime: start, estimatedMinutes: minutes };
+    const fields = { ...schedule, id, title: "Focus session", notifyAtTime: true };
+    dispatch(ensureTaskStored(buildTask(fields, Date.now())));
   };
 }

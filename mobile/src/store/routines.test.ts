@@ -1,13 +1,14 @@
 import { buildTask, storeTasks } from "../../dev/testing/rows";
 import { createSignedInPhone } from "../../dev/testing/testPhone";
+import { createOfflinePair, reconnectPhones } from "../../dev/testing/twoPhones";
 import { readConsistency } from "../database/routines";
 import { readChecklist, readTasksInRange } from "../database/tasks";
 import { readLifetimeTotals } from "../database/totals";
 import { addDays } from "../domain/dates";
 import { ROUTINE_TEMPLATES } from "../domain/routineTemplates";
 import { tickClock } from "./clock";
-import { deleteRoutine, saveRoutine } from "./routines";
-import { deleteTask, ensureTaskStored, setTaskDone, updateTasks } from "./tasks";
+import { deleteRoutine, putRoutine, saveRoutine } from "./routines";
+import { ensureTaskStored, setTaskDone, updateTasks } from "./tasks";
 
 const ROUTINE_ID = "5b0f1c1e-6d0a-4b0e-9a55-0c7d1f2a3b4c";
 const DRAFT = ROUTINE_TEMPLATES.windDown;
@@ -32,19 +33,7 @@ async function createPhoneWithRoutine(fields = {}) {
   return phone;
 }
 
-async function createOfflinePhones() {
-  const firstPhone = await createPhoneWithRoutine();
-  const phones = [firstPhone, await createSignedInPhone({ api: firstPhone.api })];
-  phones.forEach(phone => phone.services.connectivity.setOnline(false));
-  return phones;
-}
-
-async function reconnectPhones(phones) {
-  for (const phone of [...phones, ...phones]) {
-    phone.services.connectivity.setOnline(true);
-    await phone.synchronize();
-  }
-}
+const createOfflinePhones = async () => createOfflinePair(await createPhoneWithRoutine());
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date("2027-01-11T09:00+01:00") });
@@ -83,6 +72,19 @@ test("starting a day on one offline phone keeps its completion on the other", as
   await reconnectPhones(phones);
 
   expect(phones.map(getTodayTask)).toMatchObject([{ done: true }, { done: true }]);
+});
+
+test("starting a day keeps its completion when the routine was created on a fast clock", async () => {
+  const firstPhone = await createPhoneWithRoutine();
+  const [routine] = firstPhone.listRows("routines");
+  firstPhone.dispatch(putRoutine({ ...routine, createdAt: "2027-01-11T09:00:00.000Z" }));
+  const phones = await createOfflinePair(firstPhone);
+  phones[0].dispatch(setTaskDone(getTodayTask(phones[0]), true));
+  phones[1].dispatch(ensureTaskStored(getTodayTask(phones[1])));
+  setTime(phones[0], "2027-01-11T09:10+01:00");
+  await reconnectPhones(phones);
+
+  expect(phones.map(getCompletionCount)).toEqual([1, 1]);
 });
 
 test("three missed days leave only today's task, even when one was started", async () => {
@@ -136,9 +138,29 @@ test("a deleted routine leaves its completed days and their count, and nothing e
   expect(getCompletionCount(phone)).toBe(1);
 });
 
-test("deleting a day skips that day alone", async () => {
+test("un-doing a day of a deleted routine keeps it listed", async () => {
   const phone = await createPhoneWithRoutine();
-  phone.dispatch(deleteTask(getTodayTask(phone)));
+  phone.dispatch(setTaskDone(getTodayTask(phone), true));
+  phone.dispatch(deleteRoutine(ROUTINE_ID));
+  phone.dispatch(setTaskDone(getTodayTask(phone), false));
+
+  expect(listDay(phone, MONDAY)).toMatchObject([{ title: DRAFT.title, done: false }]);
+});
+
+test("restoring a routine lists the day that was un-done meanwhile once", async () => {
+  const phone = await createPhoneWithRoutine();
+  const [routine] = phone.listRows("routines");
+  phone.dispatch(setTaskDone(getTodayTask(phone), true));
+  phone.dispatch(deleteRoutine(ROUTINE_ID));
+  phone.dispatch(setTaskDone(getTodayTask(phone), false));
+  phone.dispatch(putRoutine(routine));
+
+  expect(listDay(phone, MONDAY)).toHaveLength(1);
+});
+
+test("skipping a day leaves the next one listed", async () => {
+  const phone = await createPhoneWithRoutine();
+  phone.dispatch(updateTasks([getTodayTask(phone)], { skipped: true }));
 
   expect(getChecklist(phone)).toMatchObject({
     todayItems: [],
@@ -146,7 +168,7 @@ test("deleting a day skips that day alone", async () => {
   });
 });
 
-test("a day that was moved is not drawn again on its own date", async () => {
+test("a day that was moved is not listed again on its own date", async () => {
   const phone = await createPhoneWithRoutine();
   phone.dispatch(updateTasks([getTodayTask(phone)], { dueDate: "2027-01-12" }));
 

@@ -1,7 +1,7 @@
 import { buildTask, storeTasks } from "../../dev/testing/rows";
 import { createSignedInPhone } from "../../dev/testing/testPhone";
 import { readLifetimeTotals } from "../database/totals";
-import { createTask, deleteTask, putTasks, setTaskDone, updateTasks } from "./tasks";
+import { createTask, deleteTask, restoreTask, setTaskDone, updateTasks } from "./tasks";
 
 const getCompletionCount = phone => readLifetimeTotals(phone.services.database).completionCount;
 
@@ -63,7 +63,7 @@ test("un-doing a task lowers the completion count and clears doneAt", async () =
 
 test("deleting a done task keeps the completion count", async () => {
   const { phone, task } = await createPhoneWithTask({ done: true });
-  phone.dispatch(deleteTask(task));
+  phone.dispatch(deleteTask(task.id));
 
   expect(phone.listRows("tasks")).toEqual([]);
   expect(getCompletionCount(phone)).toBe(1);
@@ -79,9 +79,9 @@ test("an edit made on an older copy keeps a later completion", async () => {
 
 test("undoing a synced deletion restores the task on the server", async () => {
   const { phone, task } = await createPhoneWithTask();
-  phone.dispatch(deleteTask(task));
+  const deletedTask = phone.dispatch(deleteTask(task.id));
   await phone.synchronize();
-  phone.dispatch(putTasks([task]));
+  phone.dispatch(restoreTask(deletedTask));
   await phone.synchronize();
 
   expect(phone.api.listRows("tasks")).toMatchObject([{ title: task.title, deletedAt: null }]);

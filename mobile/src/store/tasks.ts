@@ -12,8 +12,7 @@ function readLatestTask(database: Database, task: PlanTask): PlanTask {
   return getRow(database, "tasks", task.id) ?? task;
 }
 
-/** Writes whole rows. Undo passes the rows from before the action. */
-export function putTasks(tasks: PlanTask[]): AppThunk<boolean> {
+function putTasks(tasks: PlanTask[]): AppThunk<boolean> {
   return commitChanges(tasks.map((row): Change => ({ collection: "tasks", row })));
 }
 
@@ -31,6 +30,23 @@ export function updateTasks(tasks: PlanTask[], fields: Partial<PlanTask>): AppTh
     dispatch(putTasks(tasks.map(task => ({ ...readLatestTask(database, task), ...fields }))));
 }
 
+/** Undoes a move. Whatever else has changed since, such as a completion, stays. */
+export function restoreDueDates(previousTasks: PlanTask[]): AppThunk<boolean> {
+  return (dispatch, _getState, { services: { database } }) => {
+    const tasks = previousTasks.flatMap(({ id, dueDate }) => {
+      const task = getRow(database, "tasks", id);
+      return task ? { ...task, dueDate } : [];
+    });
+    return dispatch(putTasks(tasks));
+  };
+}
+
+/** A deleted routine's open days are not listed, so a day that reopens becomes a plain task. */
+function getReopenedFields(database: Database, { routineId }: PlanTask): Partial<PlanTask> {
+  const isRoutineDeleted = routineId && getStoredRow(database, "routines", routineId)?.deletedAt;
+  return isRoutineDeleted ? { doneAt: null, routineId: null } : { doneAt: null };
+}
+
 /** Stores `fields` in the same write. Completing a task that is already done changes nothing. */
 export function setTaskDone(
   task: PlanTask,
@@ -39,30 +55,36 @@ export function setTaskDone(
 ): AppThunk<boolean> {
   return (dispatch, _getState, { services: { database, haptics } }) => {
     if (readLatestTask(database, task).done === isDone) return true;
-    const doneAt = isDone ? toInstant(Date.now()) : null;
-    if (!dispatch(updateTasks([task], { ...fields, done: isDone, doneAt, skipped: false }))) {
-      return false;
-    }
+    const doneFields = isDone
+      ? { doneAt: toInstant(Date.now()) }
+      : getReopenedFields(database, task);
+    const allFields = { ...fields, ...doneFields, done: isDone, skipped: false };
+    if (!dispatch(updateTasks([task], allFields))) return false;
     haptics.playHaptic(isDone ? "success" : "selection");
     if (isDone) dispatch(completionCelebrated());
     return true;
   };
 }
 
-/** A routine's day is skipped instead, since the routine would draw a deleted day again. */
-export function deleteTask(task: PlanTask): AppThunk<boolean> {
-  if (task.routineId) return updateTasks([task], { skipped: true });
-  return commitChanges([{ collection: "tasks", deletedId: task.id }]);
+/** Returns the deleted row, for `restoreTask`, or null when nothing was deleted. */
+export function deleteTask(id: string): AppThunk<PlanTask | null> {
+  return (dispatch, _getState, { services: { database } }) => {
+    const task = getRow(database, "tasks", id);
+    return task && dispatch(commitChanges([{ collection: "tasks", deletedId: id }])) ? task : null;
+  };
+}
+
+export function restoreTask(deletedTask: PlanTask): AppThunk<boolean> {
+  return putTasks([deletedTask]);
 }
 
 /**
- * Stores a routine's untouched day, so that a session or a run can refer to its id. The write is
+ * Stores a task whose id every phone derives, such as a routine's untouched day. The write is
  * backdated, so it never replaces a completion that another phone has yet to sync.
  */
 export function ensureTaskStored(task: PlanTask): AppThunk<boolean> {
   return (dispatch, _getState, { services: { database } }) => {
     if (getStoredRow(database, "tasks", task.id)) return true;
-    const fixedUpdatedAt = task.createdAt ?? undefined;
-    return dispatch(commitChanges([{ collection: "tasks", row: task, fixedUpdatedAt }]));
+    return dispatch(commitChanges([{ collection: "tasks", row: task, isBackdated: true }]));
   };
 }

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { advanceClock, pressByRole, renderApp } from "../../../dev/testing/renderApp";
 import { buildSession, storeSessions } from "../../../dev/testing/rows";
 import { createSignedInPhone } from "../../../dev/testing/testPhone";
-import { HOUR_MS } from "../../domain/dates";
+import { HOUR_MS, MINUTE_MS } from "../../domain/dates";
 
 const INSIGHTS_ROUTE = "POST /v1/ai/insights";
 const AI_ROUTINE = "Two sessions before lunch.";
@@ -106,6 +106,15 @@ test("“Add to today” tapped twice creates one scheduled task", async () => {
   expect(phone.listRows("tasks")).toMatchObject([
     { dueDate: "2027-01-11", scheduledTime: "10:00", estimatedMinutes: 40 },
   ]);
+});
+
+test("an added suggestion is not offered again five minutes later", async () => {
+  jest.setSystemTime(new Date("2027-01-11T10:02+01:00"));
+  await openOfflineInsights();
+  await pressByRole("button", "Add to today");
+  await advanceClock(5 * MINUTE_MS);
+
+  expect(await screen.findByRole("button", { name: /^Added to today/ })).toBeOnTheScreen();
 });
 
 test("one tap makes the best length the default", async () => {

@@ -12,7 +12,7 @@ import { goalTitleSchema, type PlanGoal } from "../../domain/goals";
 import { useGoal } from "../../hooks/useGoals";
 import { useAppDispatch } from "../../hooks/useStore";
 import type { PlanStackParamList, TabScreenProps } from "../../navigation/routes";
-import { deleteGoal, putGoal } from "../../store/goals";
+import { deleteGoal, putGoal, restoreGoal } from "../../store/goals";
 
 export function GoalScreen({
   navigation,
@@ -30,7 +30,7 @@ export function GoalScreen({
     navigation.goBack();
     showSnackbar({
       text: "Goal deleted. Finished tasks stay.",
-      action: { label: "Undo", onPress: () => dispatch(putGoal(removedGoal, deletedTasks)) },
+      action: { label: "Undo", onPress: () => dispatch(restoreGoal(removedGoal, deletedTasks)) },
     });
   }
 
