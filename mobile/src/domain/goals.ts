@@ -2,7 +2,7 @@ import { v5 as generateNameBasedId } from "uuid";
 import { z } from "zod";
 
 import type { Goal, GoalBreakdown } from "../api/generated";
-import { addDays, getWeekStart, type LocalDate, toInstant } from "./dates";
+import { addDays, getLocalDate, getWeekStart, type LocalDate, toInstant } from "./dates";
 import { buildTask, createTitleSchema, type PlanTask, taskTitleSchema } from "./tasks";
 
 export const GOAL_WEEKS_RANGE = { min: 1, max: 12 };
@@ -55,6 +55,28 @@ export function getGoalMonday(
   weekIndex: number,
 ): LocalDate {
   return addDays(getWeekStart(today), 7 * (weekIndex + (startsNextWeek ? 1 : 0)));
+}
+
+/** A task that the API wrote can lack `weekIndex`, or have one past the goal's last week. */
+export function getTaskWeekIndex(goal: PlanGoal, task: PlanTask): number {
+  return Math.min(task.weekIndex ?? 0, goal.weeks - 1);
+}
+
+/** A goal does not store whether it started a week after its creation, so most of `tasks` decide. */
+export function inferGoalMonday(
+  goal: PlanGoal,
+  tasks: PlanTask[],
+  weekIndex: number,
+  timeZone: string,
+): LocalDate {
+  const createdDate = getLocalDate(Date.parse(goal.createdAt), timeZone);
+  const countMatches = (startsNextWeek: boolean): number =>
+    tasks.filter(
+      task =>
+        getWeekStart(task.dueDate) ===
+        getGoalMonday(createdDate, startsNextWeek, getTaskWeekIndex(goal, task)),
+    ).length;
+  return getGoalMonday(createdDate, countMatches(true) > countMatches(false), weekIndex);
 }
 
 /** The task ids derive from `id`, so saving a draft twice stores each task once. */

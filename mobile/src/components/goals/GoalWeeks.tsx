@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Goal } from "../../api/generated";
+import { getTaskWeekIndex, inferGoalMonday } from "../../domain/goals";
 import type { TaskItem } from "../../domain/tasks";
 import { useCalendar } from "../../hooks/useCalendar";
 import { spacing } from "../../theme";
@@ -22,13 +23,17 @@ interface GoalWeeksProps {
 /** The goal's overall progress, then its tasks and progress by week. */
 export function GoalWeeks({ goal, items }: GoalWeeksProps): ReactNode {
   const navigation = useNavigation();
-  const { today } = useCalendar();
+  const { timeZone } = useCalendar();
   const doneCount = items.filter(item => item.task.done).length;
 
+  function addTask(weekIndex: number): void {
+    const tasks = items.map(item => item.task);
+    const dueDate = inferGoalMonday(goal, tasks, weekIndex, timeZone);
+    navigation.navigate("TaskEditor", { defaults: { goalId: goal.id, weekIndex, dueDate } });
+  }
+
   function createWeekSection(weekIndex: number): TaskSection {
-    const weekItems = items.filter(item => (item.task.weekIndex ?? 0) === weekIndex);
-    const dueDate = weekItems[0]?.task.dueDate ?? today;
-    const defaults = { goalId: goal.id, weekIndex, dueDate };
+    const weekItems = items.filter(item => getTaskWeekIndex(goal, item.task) === weekIndex);
     const header = (
       <WeekHeader weekIndex={weekIndex}>
         <TaskProgress label={`Week ${weekIndex + 1} progress`} items={weekItems} color="insight" />
@@ -42,7 +47,7 @@ export function GoalWeeks({ goal, items }: GoalWeeksProps): ReactNode {
             icon="add"
             label={`Add a task to week ${weekIndex + 1}`}
             isCompact
-            onPress={() => navigation.navigate("TaskEditor", { defaults })}
+            onPress={() => addTask(weekIndex)}
           />
         </View>
       </WeekHeader>
