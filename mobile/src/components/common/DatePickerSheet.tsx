@@ -38,6 +38,7 @@ function DatePicker({ date, minDate, onSelect }: DatePickerProps): ReactNode {
           <Chip
             key={shortcut.label}
             label={shortcut.label}
+            tone="muted"
             isSelected={shortcut.date === date}
             onPress={() => onSelect(shortcut.date)}
           />

@@ -71,6 +71,7 @@ export function TimePickerSheet({
           <Chip
             key={shortcutTime}
             label={formatTime(shortcutTime, uses24HourClock)}
+            tone="muted"
             isSelected={shortcutTime === shownTime}
             onPress={() => pickShortcut(shortcutTime)}
           />
