@@ -1,5 +1,5 @@
 import { captureScreen } from "../support/captureScreen";
-import { test } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
 import { launchApp, setOnline, setPermission } from "../support/phone";
 import { buildSessionSeed } from "../support/sessions";
 
@@ -36,6 +36,29 @@ test("Focus", async ({ page, account }) => {
 
   await page.getByRole("button", { name: "Stop" }).click();
   await captureScreen(page, "focus-result");
+});
+
+test("Focus in the doubled break", async ({ page, account }) => {
+  await account.seedRows({ focusSessions: focusSessions.slice(0, 2) });
+  await launchApp(page, { account, time });
+  for (const duration of ["30:00", "30:00", "30:00", "26:48"]) {
+    await page.getByRole("button", { name: "Start", exact: true }).click();
+    await page.clock.fastForward(duration);
+  }
+  await expect(page.getByText("You earned a double break")).toBeVisible();
+  await captureScreen(page, "focus-double-break");
+});
+
+test("Focus after a render error", async ({ page, account }) => {
+  await launchApp(page, { account, time });
+  await page.evaluate(() => {
+    window.preview.runtime.services.database.selectAll = () => {
+      throw new Error("disk I/O error");
+    };
+  });
+  await page.getByRole("button", { name: "Stats" }).click();
+  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await captureScreen(page, "focus-crash");
 });
 
 test("Focus after a long day", async ({ page, account }) => {

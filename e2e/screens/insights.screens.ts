@@ -24,6 +24,17 @@ test("insights offline", async ({ page, account }) => {
   await captureScreen(page, "insights-offline");
 });
 
+test("insights after a failed refresh", async ({ page, account }) => {
+  await seedRecentSessions(account, 6);
+  await launchApp(page, { account, time: getTodayMorning() });
+  await openInsights(page);
+  await expect(page.getByText("By AI")).toBeVisible();
+  await setAiMode(page, "malformed");
+  await getButton(page, "Refresh").click();
+  await expect(page.getByText("Couldn't generate, try again")).toBeVisible();
+  await captureScreen(page, "insights-error");
+});
+
 test("insights while loading", async ({ page, account }) => {
   await seedRecentSessions(account, 5);
   await launchApp(page, { account });

@@ -107,6 +107,22 @@ test("task editor", async ({ page, account }) => {
   await captureSheet(page, "plan-task-estimate");
 });
 
+test("pickers with a 12-hour clock", async ({ page, account }) => {
+  await launchApp(page, { account, time: TIME, device: { uses24HourClock: false } });
+  await openTab(page, "Plan");
+  await chooseFromAddMenu(page, "New task");
+  await page.getByRole("textbox", { name: "Task" }).fill(LONG_TITLE);
+  await getButton(page, /^Day, /).click();
+  await captureSheet(page, "plan-date-picker");
+  await page.getByRole("radio", { name: "Tomorrow" }).click();
+  await getButton(page, /^Time, /).click();
+  await captureSheet(page, "plan-time-picker");
+  await getButton(page, "Set time").click();
+  await captureScreen(page, "plan-task-long-title");
+  await getButton(page, "Close").click();
+  await captureSheet(page, "plan-discard");
+});
+
 test("goal breakdown", async ({ page, account }) => {
   await openPlan(page, account);
   await chooseFromAddMenu(page, "Break down goal");
@@ -163,6 +179,8 @@ test("sample account", async ({ page }) => {
   await launchApp(page, { account: SAMPLE_LOGIN });
   await openTab(page, "Plan");
   await captureScreen(page, "plan-sample");
+  await getButton(page, "Routines").click();
+  await captureScreen(page, "plan-sample-routines");
 });
 
 test("focus with a long title", async ({ page, account }) => {

@@ -121,3 +121,26 @@ test("denied notifications and the place limit", async ({ page, account }) => {
   await page.getByRole("radio", { name: "Place" }).click();
   await captureScreen(page, "reminders-place-limit");
 });
+
+test("geofences that the phone refuses", async ({ page, account }) => {
+  await launchApp(page, { account });
+  await page.evaluate(() => {
+    window.preview.fakes.geofence.setRegions = () => Promise.reject(new Error("Location is off"));
+  });
+  await account.seedRows({ reminders: [buildPlaceReminder()] });
+  await openTab(page, "Reminders");
+  await expect(page.getByText("Place reminders are paused")).toBeVisible();
+  await captureScreen(page, "reminders-place-paused");
+});
+
+test("notifications that the phone refuses", async ({ page, account }) => {
+  await launchApp(page, { account });
+  await page.evaluate(() => {
+    window.preview.fakes.notifications.scheduleNotification = () =>
+      Promise.reject(new Error("Too many alarms"));
+  });
+  await account.seedRows({ reminders: [buildTimeReminder()] });
+  await openTab(page, "Reminders");
+  await expect(page.getByText("Some reminders aren't set yet")).toBeVisible();
+  await captureScreen(page, "reminders-not-set");
+});

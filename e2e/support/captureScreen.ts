@@ -4,6 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
+import { findLayoutProblems } from "./layoutChecks";
 import { REPOSITORY_ROOT } from "./servers";
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "screenshots");
@@ -61,7 +62,7 @@ async function writeSheet(page: Page, images: Buffer[], filePath: string): Promi
 
 /**
  * Writes the current state to screenshots/variants/<name>.<variant>.png, and all variants side by
- * side to screenshots/<name>.png. An axe violation in either theme fails the test at its end.
+ * side to screenshots/<name>.png. An axe violation or a layout problem fails the test at its end.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const images: Buffer[] = [];
@@ -69,6 +70,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await applyVariant(page, variant);
     const filePath = path.join(OUTPUT_DIRECTORY, "variants", `${name}.${variant.name}.png`);
     images.push(await page.screenshot({ path: filePath }));
+    expect.soft(await findLayoutProblems(page), `layout of ${name}, ${variant.name}`).toEqual([]);
     if (variant.size === REGULAR_SIZE) {
       expect.soft(await findViolations(page), `axe on ${name}, ${variant.name}`).toEqual([]);
     }
