@@ -105,6 +105,17 @@ describe("an edit", () => {
     );
   });
 
+  test("applies today although the previous edit was made in a zone that is a day ahead", () => {
+    const editedAhead = reviseRoutine(createRoutine(), { ...DRAFT, title: "Read" }, "2027-01-13");
+    const routine = reviseRoutine(editedAhead, { ...DRAFT, title: "Stretch" }, "2027-01-12");
+
+    expect(listRoutineDays(routine, MONDAY, "2027-01-14").map(day => day.title)).toEqual([
+      DRAFT.title,
+      "Stretch",
+      "Stretch",
+    ]);
+  });
+
   test("of the steps alone adds no version", () => {
     const revised = reviseRoutine(createRoutine(), { ...DRAFT, steps: [] }, "2027-01-20");
 

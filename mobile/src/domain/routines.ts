@@ -66,9 +66,13 @@ function getCurrentVersion(routine: PlanRoutine, endDate: LocalDate): RoutineVer
   return { startDate: effectiveFrom, endDate, title, weekdays, startTime };
 }
 
+/** The versions before `endDate`, oldest first. The last one ends there at the latest. */
 function listVersions(routine: PlanRoutine, endDate: LocalDate): RoutineVersion[] {
+  const earlierVersions = routine.earlierVersions
+    .filter(version => version.startDate < endDate)
+    .map(version => (version.endDate > endDate ? { ...version, endDate } : version));
   const currentVersion = getCurrentVersion(routine, endDate);
-  return currentVersion ? [...routine.earlierVersions, currentVersion] : routine.earlierVersions;
+  return currentVersion ? [...earlierVersions, currentVersion] : earlierVersions;
 }
 
 function getScheduleKey({ title, weekdays, startTime, paused }: RoutineDraft): string {
@@ -82,7 +86,7 @@ export function reviseRoutine(
   today: LocalDate,
 ): PlanRoutine {
   const isScheduleUnchanged = getScheduleKey(toRoutineDraft(routine)) === getScheduleKey(draft);
-  if (isScheduleUnchanged || routine.effectiveFrom >= today) return { ...routine, ...draft };
+  if (isScheduleUnchanged) return { ...routine, ...draft };
   const earlierVersions = listVersions(routine, today).slice(-MAX_EARLIER_VERSION_COUNT);
   return { ...routine, ...draft, effectiveFrom: today, earlierVersions };
 }
@@ -99,10 +103,7 @@ export function listRoutineDays(
   endDate: LocalDate,
 ): PlanTask[] {
   return listVersions(routine, endDate).flatMap(version =>
-    listDates(
-      version.startDate > startDate ? version.startDate : startDate,
-      version.endDate < endDate ? version.endDate : endDate,
-    )
+    listDates(version.startDate > startDate ? version.startDate : startDate, version.endDate)
       .filter(date => version.weekdays.includes(getWeekday(date)))
       .map(date =>
         buildTask(
@@ -129,7 +130,7 @@ export function listPastDates(
 ): LocalDate[] {
   const dates: LocalDate[] = [];
   for (const version of [...listVersions(routine, today)].reverse()) {
-    let date = addDays(version.endDate < today ? version.endDate : today, -1);
+    let date = addDays(version.endDate, -1);
     for (; date >= version.startDate && dates.length < maxCount; date = addDays(date, -1)) {
       if (version.weekdays.includes(getWeekday(date))) dates.push(date);
     }
