@@ -12,10 +12,12 @@ import {
   listDroppedLabels,
   missBlock,
   parseReplanReply,
+  retryReplan,
   splitEqually,
 } from "./attack";
-import { advanceRun, endBlock, isBlockEnded, sumMinutes } from "./blocks";
-import { getEndsAt } from "./countdown";
+import { advanceRun, endBlock, getRunElapsedMs, isBlockEnded, sumMinutes } from "./blocks";
+import { getEndsAt, getRemainingMs } from "./countdown";
+import { MINUTE_MS } from "./dates";
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
 
@@ -136,6 +138,15 @@ test("a reply that arrives after the user kept the plan changes nothing", () => 
   const run = abortReplan(missFirstBlock(), null, RUN_START);
 
   expect(applyReplan(run, buildBlocks([40]), RUN_START)).toBe(run);
+});
+
+test("a retried replan that fails again continues the block with its remaining time", () => {
+  const run = abortReplan(missFirstBlock(), "Failed", RUN_START + 20 * MINUTE_MS);
+  const now = RUN_START + 35 * MINUTE_MS;
+  const continuedRun = abortReplan(retryReplan(run, now), "Failed", now);
+
+  expect(getRemainingMs(continuedRun.countdown, now)).toBe(5 * MINUTE_MS);
+  expect(getRunElapsedMs(continuedRun, now)).toBe(35 * MINUTE_MS);
 });
 
 test("missing the last block leaves nothing to replan", () => {

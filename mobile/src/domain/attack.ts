@@ -14,7 +14,7 @@ import {
   startNextBlock,
   sumMinutes,
 } from "./blocks";
-import { setCountdownPaused } from "./countdown";
+import { getRemainingMs, setCountdownPaused } from "./countdown";
 import { toInstant } from "./dates";
 import { formatDuration } from "./format";
 import { createTitleSchema } from "./tasks";
@@ -121,7 +121,12 @@ export function abortReplan(run: Run, failureMessage: string | null, now: number
   if (run.phase !== "replanning") return run;
   const replanOutcome: Run["replanOutcome"] =
     failureMessage === null ? null : { status: "failed", message: failureMessage };
-  return startNextBlock({ ...run, replanOutcome }, now);
+  const nextRun = startNextBlock({ ...run, replanOutcome }, now);
+  if (getRemainingMs(run.countdown, now) === 0) return nextRun;
+
+  // `retryReplan` interrupted this block, so it continues with the time that it had left.
+  const countdown = setCountdownPaused(run.countdown, false, now);
+  return { ...nextRun, countdown, earlierElapsedMs: run.earlierElapsedMs };
 }
 
 /** The block that started after the failure is replanned too. */
