@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
-import { configureFonts, MD3LightTheme, PaperProvider, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from "react-native-paper";
 
 import { darkTheme, fontFamilies, lightTheme, type Theme } from "../theme";
 
@@ -13,13 +13,13 @@ const ThemeContext = createContext<Theme>(lightTheme);
 
 function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
   return {
-    ...MD3LightTheme,
+    ...DefaultTheme,
     dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: fontFamilies.semiBold, fontWeight: "normal", letterSpacing: 0 },
     }),
     colors: {
-      ...MD3LightTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       onSurface: colors.text,
       onSurfaceVariant: colors.textSecondary,
