@@ -1,5 +1,5 @@
 import { isAnyOf } from "@reduxjs/toolkit";
-import { type Query, QueryClient } from "@tanstack/react-query";
+import { notifyManager, type Query, QueryClient } from "@tanstack/react-query";
 
 import type { Collection } from "../database/collections";
 import { accountCleared, appStopped, dataChanged } from "./events";
@@ -11,6 +11,9 @@ declare module "@tanstack/react-query" {
     queryMeta: { collections: Collection[] };
   }
 }
+
+// The default is a timeout for each query, which spreads one write over several commits and frames.
+notifyManager.setScheduler(queueMicrotask);
 
 export function createQueryClient(): QueryClient {
   // The default network mode would pause offline, where SQLite must answer and calls must fail.
