@@ -1,7 +1,7 @@
 import { addSampleMedia, storeAlbumItems } from "../../dev/testing/album";
 import { createSignedInPhone } from "../../dev/testing/testPhone";
 import { getMonthRange } from "../domain/album";
-import { readAlbumEntries, readAlbumYear } from "./album";
+import { readAlbumEntries, readAlbumYear, readHistoryTimes } from "./album";
 
 const TIME_ZONE = "Europe/Berlin";
 const JANUARY = getMonthRange("2027-01-01", TIME_ZONE);
@@ -36,6 +36,19 @@ test("a month's cover is its latest item", () => {
   const [january, february] = readAlbumYear(phone.services.database, "2027-01-13", TIME_ZONE);
   expect(january).toMatchObject({ cover: { id: "latest" }, entryCount: 2 });
   expect(february).toMatchObject({ cover: null, entryCount: 0 });
+});
+
+test("the history spans the first and the last item", () => {
+  const times = [
+    "2025-03-01T08:00:00.000Z",
+    "2026-06-01T08:00:00.000Z",
+    "2027-01-12T08:00:00.000Z",
+  ];
+  storeAlbumItems(
+    phone,
+    times.map(takenAt => ({ takenAt })),
+  );
+  expect(readHistoryTimes(phone.services.database)).toEqual([times[0], times[2]].map(Date.parse));
 });
 
 test("the year view of 2,000 items reads at most three results a month", () => {

@@ -34,8 +34,10 @@ export function readAlbumEntries(
   range: TimeRange,
   limit: number = NO_LIMIT,
 ): AlbumEntry[] {
+  // SQLite sorts the view by index only when the ORDER BY columns are selected.
   const results = database.selectAll<EntryResult>(
-    `SELECT item_json, id IN (SELECT id FROM local_thumbnails) AS has_local_thumbnail,
+    `SELECT id, taken_at, item_json,
+       id IN (SELECT id FROM local_thumbnails) AS has_local_thumbnail,
        (SELECT row_json ->> 'title' FROM tasks WHERE tasks.id = task_id) AS task_title
      FROM album_entries WHERE ${IS_IN_RANGE} ORDER BY taken_at DESC, id LIMIT ?`,
     [...getBounds(range), limit],
