@@ -128,6 +128,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32
 export const radius = { tile: 14, field: 16, card: 24, sheet: 32, full: 999 } as const;
 
 export const sizes = {
+  /** How far a list renders beyond the screen. Those rows mount before its first frame. */
+  listDrawDistance: 200,
   touchTarget: 48,
   button: 56,
   fab: 60,

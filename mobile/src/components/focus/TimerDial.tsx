@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from "react";
+import { memo, useMemo, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -30,7 +30,10 @@ const MAX_SIZE = 300;
 const RESERVED_HEIGHT = 380;
 
 /** The ring, with Pip, the remaining time and the phase inside it. */
-export function TimerDial({ timer, nextSessionMinutes }: TimerDialProps): ReactNode {
+export const TimerDial = memo(function TimerDial({
+  timer,
+  nextSessionMinutes,
+}: TimerDialProps): ReactNode {
   const { level } = useLevel();
   const celebrationCount = useAppSelector(state => state.interface.celebrationCount);
   const { height } = useWindowDimensions();
@@ -78,7 +81,7 @@ export function TimerDial({ timer, nextSessionMinutes }: TimerDialProps): ReactN
       </ProgressRing>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { alignItems: "center" },

@@ -5,7 +5,7 @@ import { Divider } from "react-native-paper";
 
 import { useTheme } from "../../contexts/ThemeContext";
 import type { TaskItem } from "../../domain/tasks";
-import { radius, spacing } from "../../theme";
+import { radius, sizes, spacing } from "../../theme";
 import { FAB_CLEARANCE } from "../common/Fab";
 import type { TaskRowVariant } from "./taskCaption";
 import { TaskRow } from "./TaskRow";
@@ -83,6 +83,7 @@ export function TaskList({ sections, onEndReached }: TaskListProps): ReactNode {
         keyExtractor={entry => entry.key}
         getItemType={entry => entry.type}
         renderItem={({ item }) => renderEntry(item)}
+        drawDistance={sizes.listDrawDistance}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         onEndReached={onEndReached}

@@ -22,7 +22,7 @@ import type {
   AlbumStackParamList,
   TabScreenProps,
 } from "../../navigation/routes";
-import { spacing } from "../../theme";
+import { sizes, spacing } from "../../theme";
 
 const UNITS = [
   { value: "month", label: "Month" },
@@ -59,7 +59,7 @@ export function AlbumScreen({
   }
 
   function loadNextPage(): void {
-    if (entries.length === entryLimit) setEntryLimit(entryLimit + PAGE_SIZE);
+    if (!isYear && entries.length === entryLimit) setEntryLimit(entryLimit + PAGE_SIZE);
   }
 
   function openMonth(openedMonth: LocalDate): void {
@@ -117,6 +117,7 @@ export function AlbumScreen({
             <EmptyMonth month={month} />
           )
         }
+        drawDistance={sizes.listDrawDistance}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.listContent}

@@ -61,6 +61,14 @@ test("tapping a bar shows its value in place of the tallest bar's", async () => 
   expect(screen.queryByText("60 min")).not.toBeOnTheScreen();
 });
 
+test("another period starts with its tallest bar selected", async () => {
+  await openStats(HISTORY);
+  await pressByRole("radio", "Wednesday 13 January, 35 minutes");
+  await pressByRole("button", "Previous week");
+
+  expect(screen.getByRole("radio", { name: "Tuesday 5 January, 25 minutes" })).toBeChecked();
+});
+
 test("periods range from the first session to today", async () => {
   await openStats(HISTORY);
   expect(screen.getByRole("button", { name: "Next week" })).toBeDisabled();
