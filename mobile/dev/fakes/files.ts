@@ -32,6 +32,7 @@ export function createFakeFiles(): FakeFiles {
       if (!sourceUris.has(fileName)) throw new Error(`No file with fileName "${fileName}"`);
       form.append(field, fileName);
     },
+    clearImageCaches: async () => undefined,
     deleteAll: async () => sourceUris.clear(),
     async downloadAndShare(request) {
       throwQueuedError();

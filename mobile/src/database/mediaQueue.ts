@@ -20,6 +20,16 @@ export function readQueuedUploads(database: Database): QueuedUpload[] {
   return readMediaQueue(database).filter(entry => entry.operation === "upload");
 }
 
+export function countUnsyncedMedia(database: Database): number {
+  const sql = "SELECT count(*) AS rowCount FROM media_queue";
+  return database.selectAll<{ rowCount: number }>(sql)[0]?.rowCount ?? 0;
+}
+
+export function countDeletedMedia(database: Database): number {
+  const sql = "SELECT count(*) AS rowCount FROM album_items WHERE is_deleted";
+  return database.selectAll<{ rowCount: number }>(sql)[0]?.rowCount ?? 0;
+}
+
 export function enqueueUpload(database: Database, upload: QueuedUpload): void {
   const sql = "INSERT INTO media_queue (id, entry_json) VALUES (?, ?)";
   database.executeStatement(sql, [upload.id, JSON.stringify(upload)]);

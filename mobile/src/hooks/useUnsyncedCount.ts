@@ -1,4 +1,4 @@
-import { countUnsyncedMedia } from "../database/unsyncedMedia";
+import { countUnsyncedMedia } from "../database/mediaQueue";
 import { useLocalQuery } from "./useLocalQuery";
 import { useAppSelector } from "./useStore";
 

@@ -246,6 +246,17 @@ describe("cleanup", () => {
     expect(await listFileNames()).toEqual([`${id}.jpg`, `${id}.thumbnail.jpg`]);
   });
 
+  test("a deletion on another phone clears the image caches once", async () => {
+    const id = await addAndRun();
+    const clearImageCaches = jest.spyOn(phone.services.files, "clearImageCaches");
+    const otherPhone = await createSignedInPhone({ api: phone.api });
+    otherPhone.dispatch(deleteAlbumEntry(id));
+    await runQueue();
+    await phone.synchronize();
+    await addAndRun();
+    expect(clearImageCaches).toHaveBeenCalledTimes(1);
+  });
+
   test("a reply that arrives after sign-out stores nothing", async () => {
     const sendReplies = delayUploadReplies();
     await addAndRun();

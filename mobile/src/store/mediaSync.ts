@@ -7,7 +7,7 @@ import { sendDeletion, sendUpload } from "../sync/sendMediaEntry";
 import { throwIfAborted } from "../sync/synchronize";
 import { accountCleared, appLaunched, appStopped, dataChanged } from "./events";
 import { messageChanged } from "./interfaceSlice";
-import { deleteOrphanFiles, writeAndReleaseFiles } from "./mediaFiles";
+import { deleteOrphanFiles, evictDeletedImages, writeAndReleaseFiles } from "./mediaFiles";
 import { activeUploadChanged, mediaPassEnded } from "./mediaSlice";
 import { hasReconnected, requestSync, selectCanReachServer } from "./sync";
 import type { AppThunk, StartListening } from "./types";
@@ -89,8 +89,8 @@ function addLoopListeners(startListening: StartListening, mediaLoop: RetryLoop):
     predicate: isAlbumChange,
     effect: (_action, { getState, extra: { services } }) => {
       const activeId = getState().media.activeUpload?.id;
-      if (!activeId || readQueuedUploads(services.database).some(({ id }) => id === activeId))
-        return;
+      if (!activeId) return;
+      if (readQueuedUploads(services.database).some(({ id }) => id === activeId)) return;
       mediaLoop.cancel();
       void mediaLoop.requestRun();
     },
@@ -101,8 +101,10 @@ function addLoopListeners(startListening: StartListening, mediaLoop: RetryLoop):
 export function addMediaListeners(startListening: StartListening): void {
   startListening({
     predicate: isAlbumChange,
-    effect: (_action, { dispatch, extra: { services } }) =>
-      dispatch(writeAndReleaseFiles(() => dequeueSettledEntries(services.database))),
+    effect: (_action, { dispatch, extra: { services } }) => {
+      dispatch(writeAndReleaseFiles(() => dequeueSettledEntries(services.database)));
+      void dispatch(evictDeletedImages());
+    },
   });
 
   startListening({
@@ -112,6 +114,7 @@ export function addMediaListeners(startListening: StartListening): void {
       addLoopListeners(startListening, mediaLoop);
       dequeueSettledEntries(services.database);
       void mediaLoop.requestRun();
+      void dispatch(evictDeletedImages());
       await dispatch(deleteOrphanFiles());
     },
   });

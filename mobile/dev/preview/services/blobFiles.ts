@@ -33,6 +33,8 @@ export async function openBlobFiles(): Promise<Files> {
       if (!file) throw new Error(`No file with fileName "${fileName}"`);
       form.append(field, new Blob([file.blob], { type: mimeType }), fileName);
     },
+    // The browser manages its own HTTP cache.
+    clearImageCaches: async () => undefined,
     async deleteAll() {
       files.clear();
       await clear(store);

@@ -11,6 +11,10 @@ async function downloadAndShare({ url, headers, fileName, mimeType }: ShareReque
   await shareAsync(file.uri, { mimeType });
 }
 
+async function clearImageCaches(): Promise<void> {
+  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+}
+
 export function createFiles(): Files {
   const directory = new Directory(Paths.document, "media");
   const getFile = (fileName: string): File => new File(directory, fileName);
@@ -32,10 +36,11 @@ export function createFiles(): Files {
     appendToFormData(form, field, fileName, mimeType) {
       form.append(field, { uri: getFile(fileName).uri, name: fileName, type: mimeType });
     },
+    clearImageCaches,
     async deleteAll() {
       if (directory.exists) directory.delete();
       deleteTemporaryFiles();
-      await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+      await clearImageCaches();
     },
     downloadAndShare,
   };
