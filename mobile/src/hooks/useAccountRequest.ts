@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
 import type { ApiClient } from "../api/client";
-import { getProblemCode } from "../api/errors";
+import { getFailureCode, getProblemCode, OfflineError } from "../api/errors";
 import { useApi } from "./useApi";
 import { useAppSelector } from "./useStore";
 
@@ -28,8 +28,6 @@ export interface AccountRequest<Input> {
   failure: AccountFailure | null;
 }
 
-class OfflineError extends Error {}
-
 const ADVICE: Record<string, string> = {
   offline: "You're offline. Connect to the internet first.",
   invalid_credentials: "Check your email and password, or create an account.",
@@ -38,7 +36,7 @@ const ADVICE: Record<string, string> = {
 };
 
 function describeFailure(error: Error): AccountFailure {
-  const code = error instanceof OfflineError ? "offline" : getProblemCode(error);
+  const code = getFailureCode(error);
   return { code, advice: ADVICE[code ?? ""] ?? "We can't reach the server right now." };
 }
 
@@ -55,7 +53,7 @@ export function useAccountRequest<Input = void>({
 
   const { mutate, reset, isPending, error } = useMutation({
     async mutationFn(input: Input) {
-      if (!isOnline) throw new OfflineError("The device is offline");
+      if (!isOnline) throw new OfflineError();
       await sendRequest(input, client);
     },
     onSuccess: (_data, input) => onSuccess?.(input),

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 
 import type { ApiClient } from "../api/client";
-import { getProblemCode } from "../api/errors";
+import { getFailureCode, OfflineError } from "../api/errors";
 import { useApi } from "./useApi";
 import { useAppSelector } from "./useStore";
 
@@ -30,16 +30,15 @@ export interface AiRequest<Input, Output> {
   failure: AiFailure | null;
 }
 
-class OfflineError extends Error {}
+const FAILURE_MESSAGES: Record<string, string> = {
+  offline: "You're offline",
+  ai_quota_exceeded: "That's all the AI help for today. It's back tomorrow.",
+  refresh_limit_reached: "More refreshes tomorrow",
+};
 
 function describeFailure(error: Error): AiFailure {
-  if (error instanceof OfflineError) return { code: "offline", message: "You're offline" };
-  const code = getProblemCode(error);
-  if (code === "ai_quota_exceeded") {
-    return { code, message: "That's all the AI help for today. It's back tomorrow." };
-  }
-  if (code === "refresh_limit_reached") return { code, message: "More refreshes tomorrow" };
-  return { code, message: "Couldn't generate, try again" };
+  const code = getFailureCode(error);
+  return { code, message: FAILURE_MESSAGES[code ?? ""] ?? "Couldn't generate, try again" };
 }
 
 /** Runs an AI call with the deadline, cancellation and error texts that all of them share. */
@@ -53,7 +52,7 @@ export function useAiRequest<Input, Output>(
 
   const mutation = useMutation({
     mutationFn: async ({ input, signal }: { input: Input; signal: AbortSignal }) => {
-      if (!isOnline) throw new OfflineError("The device is offline");
+      if (!isOnline) throw new OfflineError();
       return callApi(input, { client, signal, timeout: AI_TIMEOUT_MS });
     },
   });
