@@ -8,7 +8,7 @@ import { ProblemError } from "../http/problem.js";
 import { getClientAddress } from "../http/rateLimits.js";
 import { createSharedLimiter } from "../http/sharedLimiter.js";
 import { parseInput } from "../http/validation.js";
-import { clampUpdatedAt } from "../sync/clamp.js";
+import { createUpdatedAtClamp } from "../sync/clamp.js";
 import { deleteAccount } from "./deleteAccount.js";
 import { exportAccount } from "./exportAccount.js";
 import { passwordChangeSchema, profilePatchSchema, profileSchema } from "./schemas.js";
@@ -26,7 +26,8 @@ export function createAccountRouter(dependencies: AppDependencies): Router {
 
   router.put("/v1/me", async (request, response) => {
     const profile = parseInput(profileSchema, request.body);
-    await writeProfile(pool, request.auth, clampUpdatedAt(profile, Date.now()));
+    const clampUpdatedAt = createUpdatedAtClamp(Date.now());
+    await writeProfile(pool, request.auth, clampUpdatedAt(profile));
     response.json(await readUser(pool, request.auth.userId));
   });
 

@@ -23,7 +23,7 @@ export interface StagedUpload {
   stagingDirectory: string;
 }
 
-export interface StoreResult {
+export interface UploadResult {
   item: AlbumItem;
   isNew: boolean;
 }
@@ -74,8 +74,9 @@ async function assertRowAvailable(
     userId,
     rowsPerUser,
   ]);
-  if (rowCount)
+  if (rowCount) {
     throw new ProblemError("limit_exceeded", `The limit is ${rowsPerUser} rows per user.`);
+  }
 }
 
 /**
@@ -86,7 +87,7 @@ export async function storeAlbumItem(
   { pool, mediaDirectory, limits }: AlbumDependencies,
   writer: Writer,
   { fields, files, stagingDirectory }: StagedUpload,
-): Promise<StoreResult> {
+): Promise<UploadResult> {
   const { userId } = writer;
   const properties = await prepareMedia(stagingDirectory, files);
 
@@ -103,7 +104,6 @@ export async function storeAlbumItem(
       ...fields,
       ...properties,
       userId,
-      takenAt: new Date(fields.takenAt).toISOString(),
       mediaPath: `/v1/album-items/${fields.id}/media`,
       updatedAt: new Date().toISOString(),
       deletedAt: null,

@@ -10,7 +10,7 @@ import {
   deleteAlbumItem,
   findAlbumItem,
   storeAlbumItem,
-  type StoreResult,
+  type UploadResult,
 } from "./albumItems.js";
 import {
   findMediaFile,
@@ -72,7 +72,7 @@ function handleUpload(
   dependencies: AppDependencies,
   request: Request,
   response: Response,
-): Promise<StoreResult> {
+): Promise<UploadResult> {
   const { pool, mediaDirectory, limits } = dependencies;
   const { userId } = request.auth;
   return withStagingDirectory(mediaDirectory, async stagingDirectory => {

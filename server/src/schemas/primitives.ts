@@ -2,7 +2,7 @@ import { z } from "zod";
 
 /** PostgreSQL stores neither NUL nor a lone surrogate. */
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
-const MILLISECOND_INSTANT_LENGTH = "2027-01-11T09:00:00.000Z".length;
+const NORMALIZED_INSTANT_LENGTH = "2027-01-11T09:00:00.000Z".length;
 const UNSUPPORTED_YEAR_MESSAGE = "Must be in the years 1900 to 2999";
 
 export function isStorableText(text: string): boolean {
@@ -13,10 +13,12 @@ function isSupportedYear(isoText: string): boolean {
   return isoText >= "1900" && isoText < "3000";
 }
 
-/** PostgreSQL would round the further digits, and then disagree with Date.parse, which drops them. */
-function truncateToMilliseconds(instant: string): string {
-  if (instant.length <= MILLISECOND_INSTANT_LENGTH) return instant;
-  return `${instant.slice(0, MILLISECOND_INSTANT_LENGTH - 1)}Z`;
+/**
+ * Gives every instant three fractional digits, so that instants compare as strings. Further digits
+ * are dropped here, as PostgreSQL would round them.
+ */
+function normalizeInstant(instant: string): string {
+  return instant.length === NORMALIZED_INSTANT_LENGTH ? instant : new Date(instant).toISOString();
 }
 
 /** Trimmed text. Zod counts its length in code points, as JSON Schema and PostgreSQL do. */
@@ -36,9 +38,9 @@ export function createIntegerSchema(minimum: number, maximum: number): z.ZodNumb
 export const uuidSchema = z.uuid().toLowerCase();
 
 export const instantSchema = z.iso
-  .datetime()
+  .datetime({ abort: true })
   .refine(isSupportedYear, UNSUPPORTED_YEAR_MESSAGE)
-  .overwrite(truncateToMilliseconds);
+  .overwrite(normalizeInstant);
 
 export const dateSchema = z.iso.date().refine(isSupportedYear, UNSUPPORTED_YEAR_MESSAGE);
 

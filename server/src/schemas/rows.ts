@@ -62,7 +62,7 @@ export const focusSessionSchema = z
     actualMinutes: sessionMinutesSchema,
     status: sessionStatusSchema,
   })
-  .refine(session => Date.parse(session.endedAt) >= Date.parse(session.startedAt), {
+  .refine(session => session.endedAt >= session.startedAt, {
     path: ["endedAt"],
     error: "Must not be before startedAt",
   })

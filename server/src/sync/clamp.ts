@@ -1,10 +1,13 @@
 const MAX_CLOCK_LEAD_MS = 60_000;
 
+type UpdatedAtClamp = <Row extends { updatedAt: string }>(row: Row) => Row;
+
 /**
- * Replaces an updatedAt that is over a minute ahead with `nowMs`, since it would outrank every
- * later edit. Returns the same object when nothing changes.
+ * The returned function replaces an updatedAt that is over a minute ahead with `nowMs`, since it
+ * would outrank every later edit. It returns the same object when nothing changes.
  */
-export function clampUpdatedAt<Row extends { updatedAt: string }>(row: Row, nowMs: number): Row {
-  if (Date.parse(row.updatedAt) <= nowMs + MAX_CLOCK_LEAD_MS) return row;
-  return { ...row, updatedAt: new Date(nowMs).toISOString() };
+export function createUpdatedAtClamp(nowMs: number): UpdatedAtClamp {
+  const maxUpdatedAt = new Date(nowMs + MAX_CLOCK_LEAD_MS).toISOString();
+  return row =>
+    row.updatedAt <= maxUpdatedAt ? row : { ...row, updatedAt: new Date(nowMs).toISOString() };
 }

@@ -105,6 +105,12 @@ test("an instant is truncated to the millisecond, never rounded up", async () =>
   assert.equal((await pushInOrder("tasks", task)).storedRow.doneAt, "2999-12-31T23:59:59.999Z");
 });
 
+test("instants with and without a fraction compare by their time", async () => {
+  const [startedAt, endedAt] = ["2025-01-13T09:00:00Z", "2025-01-13T09:00:00.5Z"];
+  const { codes } = await pushInOrder("focusSessions", buildFocusSession({ startedAt, endedAt }));
+  assert.deepEqual(codes, []);
+});
+
 test("one id twice in a batch stores the later edit, in either order", async () => {
   const client = await server.signUp();
   const [first, second] = buildRows(2, buildTask);

@@ -2,7 +2,7 @@ import type { Auth } from "../auth/authenticate.js";
 import type { Queryable } from "../db/pool.js";
 import type { AppDependencies } from "../dependencies.js";
 import { uuidSchema } from "../schemas/primitives.js";
-import { clampUpdatedAt } from "./clamp.js";
+import { createUpdatedAtClamp } from "./clamp.js";
 import type { Collection, SyncedRow } from "./collection.js";
 import { usersCollection } from "./collections.js";
 import type { WriteResult } from "./cursor.js";
@@ -27,7 +27,7 @@ export async function pushChanges(
   collection: Collection,
   changes: unknown[],
 ): Promise<PushResult> {
-  const nowMs = Date.now();
+  const clampUpdatedAt = createUpdatedAtClamp(Date.now());
   const validRows: SyncedRow[] = [];
   const rejections: Rejection[] = [];
   let hasClampedRow = false;
@@ -39,7 +39,7 @@ export async function pushChanges(
       rejections.push({ id: getChangeId(change), code: "invalid" });
       continue;
     }
-    const clampedRow = clampUpdatedAt(row, nowMs);
+    const clampedRow = clampUpdatedAt(row);
     hasClampedRow ||= clampedRow !== row;
     validRows.push(clampedRow);
   }

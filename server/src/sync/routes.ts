@@ -2,7 +2,7 @@ import { Router, type RequestHandler } from "express";
 import type { AppDependencies } from "../dependencies.js";
 import { ProblemError } from "../http/problem.js";
 import { createValidationError, parseInput } from "../http/validation.js";
-import { clampUpdatedAt } from "./clamp.js";
+import { createUpdatedAtClamp } from "./clamp.js";
 import type { Collection } from "./collection.js";
 import { ownedCollections } from "./collections.js";
 import { toKebabCase } from "./naming.js";
@@ -41,7 +41,8 @@ function createPutHandler(dependencies: AppDependencies, collection: Collection)
     if (error) throw createValidationError(error);
     if (row.id !== id) throw new ProblemError("invalid_request", "id differs from the URL's id.");
 
-    const rows = [clampUpdatedAt(row, Date.now())];
+    const clampUpdatedAt = createUpdatedAtClamp(Date.now());
+    const rows = [clampUpdatedAt(row)];
     const { overLimitIds } = await storeRows(dependencies, request.auth, collection, rows);
     if (overLimitIds.length > 0) {
       throw new ProblemError("limit_exceeded", `The account has too many ${collection.name}.`);
