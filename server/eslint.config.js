@@ -8,6 +8,7 @@ export default defineConfig(
   tseslint.configs.strict,
   {
     rules: {
+      curly: ["error", "multi-line"],
       eqeqeq: ["error", "always", { null: "ignore" }],
       "max-lines": ["error", 300],
       "@typescript-eslint/no-unused-vars": [

@@ -3,10 +3,10 @@ import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { gzipSync } from "node:zlib";
 import { createFakeLanguageModel } from "../dev/fakeLanguageModel.js";
+import { ownedCollections } from "../src/sync/collections.js";
 import { buildJsonBodies, createRequest, operations } from "./operations.js";
 import { buildPlaceReminder, buildTombstone, rowBuilders } from "./rows.js";
 import { startTestServer } from "./testServer.js";
-import { ownedCollections } from "../src/sync/collections.js";
 
 const BAD_VALUES = [
   undefined,

@@ -116,8 +116,9 @@ test("a server killed during uploads loses and doubles nothing, and leaves no st
 
   // The sweep spares recent staging directories, which may belong to another instance.
   const stagingDirectory = path.join(server.mediaDirectory, "staging");
-  for (const name of await fs.readdir(stagingDirectory))
+  for (const name of await fs.readdir(stagingDirectory)) {
     await fs.utimes(path.join(stagingDirectory, name), 0, 0);
+  }
   await runMaintenance(server.dependencies);
   assert.deepEqual(
     await listFiles(server.mediaDirectory),

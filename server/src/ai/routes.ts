@@ -52,8 +52,9 @@ function createPromptRunner(
   response.once("close", () => cancellation.abort());
 
   return async prompt => {
-    if (!languageModel)
+    if (!languageModel) {
       throw new ProblemError("ai_unavailable", "No language model is configured.");
+    }
     await consumeAiQuota(pool, request.auth.userId, limits.aiCallsPerUserPerDay, new Date());
     try {
       return await runPrompt(languageModel, prompt, {

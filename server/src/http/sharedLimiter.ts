@@ -1,9 +1,9 @@
 import { createHash } from "node:crypto";
 import type pg from "pg";
 import { RateLimiterPostgres } from "rate-limiter-flexible";
-import { consumePoint } from "./rateLimits.js";
-import type { Limits, RateLimit } from "../limits.js";
 import type { Queryable } from "../db/pool.js";
+import type { Limits, RateLimit } from "../limits.js";
+import { consumePoint } from "./rateLimits.js";
 
 export type RateLimitName = {
   [Name in keyof Limits]: Limits[Name] extends RateLimit ? Name : never;

@@ -20,7 +20,7 @@ export const albumItemsCollection: Collection<rows.AlbumItem> = {
   replaceCondition: "stored.deleted_at IS NULL AND excluded.deleted_at IS NOT NULL",
 };
 
-/** The collections whose rows belong to a user. A new one needs a schema, a table and an entry. */
+/** The collections whose rows belong to a user. Sync, GET, PUT and export follow from an entry. */
 export const ownedCollections: Collection[] = [
   { name: "focusSessions", schema: rows.focusSessionSchema, completionField: "status" },
   { name: "goals", schema: rows.goalSchema },

@@ -26,8 +26,9 @@ export async function pullChanges(
   clientCursor: number,
   latestCursor: number,
 ): Promise<PullResult> {
-  if (clientCursor >= latestCursor)
+  if (clientCursor >= latestCursor) {
     return { syncCursor: latestCursor, hasMore: false, changes: {} };
+  }
 
   const { rows } = await database.query<{
     collection: string;
