@@ -17,7 +17,7 @@ import {
 import { getRemainingMs, setCountdownPaused } from "./countdown";
 import { toInstant } from "./dates";
 import { formatDuration } from "./format";
-import { createTitleSchema } from "./tasks";
+import { createTitleSchema } from "./titles";
 
 export const TOTAL_MINUTES_RANGE = { min: 15, max: 480 };
 export const BLOCK_COUNT_RANGE = { min: 2, max: 12 };

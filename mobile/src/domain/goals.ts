@@ -3,7 +3,8 @@ import { z } from "zod";
 
 import type { Goal, GoalBreakdown } from "../api/generated";
 import { addDays, getLocalDate, getWeekStart, type LocalDate, toInstant } from "./dates";
-import { buildTask, createTitleSchema, type PlanTask, taskTitleSchema } from "./tasks";
+import { buildTask, type PlanTask, taskTitleSchema } from "./tasks";
+import { createTitleSchema } from "./titles";
 
 export const GOAL_WEEKS_RANGE = { min: 1, max: 12 };
 const MIN_GOAL_TITLE_LENGTH = 3;

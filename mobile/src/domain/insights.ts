@@ -91,8 +91,8 @@ export function calculateFindings({ slots, lengths }: SessionHistory): Findings 
       second.sessionCount - first.sessionCount ||
       first.plannedMinutes - second.plannedMinutes,
   );
-  if (!bestLength || addUpSessionTotals(lengths).completedCount < MIN_COMPLETED_SESSIONS)
-    return null;
+  const { completedCount } = addUpSessionTotals(lengths);
+  if (!bestLength || completedCount < MIN_COMPLETED_SESSIONS) return null;
 
   const lowSlots = slots.filter(
     slot => countAbandoned(slot) / slot.sessionCount >= LOW_SLOT_ABANDON_RATE,

@@ -2,6 +2,7 @@ import { v5 as generateNameBasedId } from "uuid";
 import { z } from "zod";
 
 import type { Routine, RoutineStep, RoutineVersion } from "../api/generated";
+import { sumMinutes } from "./blocks";
 import {
   addDays,
   getLocalTime,
@@ -13,7 +14,8 @@ import {
   MINUTE_MS,
   toInstant,
 } from "./dates";
-import { buildTask, createTitleSchema, type PlanTask } from "./tasks";
+import { buildTask, type PlanTask } from "./tasks";
+import { createTitleSchema } from "./titles";
 
 export const MAX_STEP_COUNT = 12;
 export const STEP_MINUTES_RANGE = { min: 1, max: 120 };
@@ -151,12 +153,8 @@ export function getConsistency(pastDates: LocalDate[], storedDays: PlanTask[]): 
   };
 }
 
-export function sumStepMinutes(steps: RoutineStep[]): number {
-  return steps.reduce((total, step) => total + step.minutes, 0);
-}
-
 /** Wall-clock arithmetic on a date without a clock change. It wraps past midnight. */
 export function getFinishTime(startTime: LocalTime, steps: RoutineStep[]): LocalTime {
   const start = getTimestamp("2000-01-01", startTime, "UTC");
-  return getLocalTime(start + sumStepMinutes(steps) * MINUTE_MS, "UTC");
+  return getLocalTime(start + sumMinutes(steps) * MINUTE_MS, "UTC");
 }

@@ -2,8 +2,8 @@ import { z } from "zod";
 
 import type { Task } from "../api/generated";
 import { getWeekStart, type LocalDate, type LocalTime, toInstant } from "./dates";
+import { createTitleSchema } from "./titles";
 
-export const MAX_TITLE_LENGTH = 120;
 export const ESTIMATED_MINUTES_RANGE = { min: 1, max: 480 };
 
 /** A stored task, or a routine's day that is not stored yet. Both are written the same way. */
@@ -26,23 +26,6 @@ export interface TaskDraft {
 }
 
 export type NewTask = Pick<PlanTask, "id" | "title" | "dueDate"> & Partial<PlanTask>;
-
-const SURROGATE_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
-
-/** A paste can cut an emoji in half, and the API refuses a row with such a lone surrogate. */
-function removeLoneSurrogates(text: string): string {
-  return text.replace(SURROGATE_PATTERN, "$1");
-}
-
-/** Trims the text and turns pasted line breaks and control characters into one space. */
-export function createTitleSchema(tooShortMessage: string, minLength: number = 1): z.ZodString {
-  return z
-    .string()
-    .overwrite(removeLoneSurrogates)
-    .overwrite(text => text.replace(/[\s\u0000-\u001f]+/g, " ").trim())
-    .min(minLength, tooShortMessage)
-    .max(MAX_TITLE_LENGTH, `Keep it to ${MAX_TITLE_LENGTH} characters`);
-}
 
 export const taskTitleSchema = createTitleSchema("Give the task a name");
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useServices } from "../contexts/ServicesContext";
 import { celebratedLevelValue } from "../database/album";
-import { markLevelCelebrated } from "../store/albumLevel";
+import { markLevelCelebrated } from "../store/level";
 import { useLevel } from "./useLevel";
 import { useActiveRun } from "./useRun";
 import { useAppDispatch, useAppSelector } from "./useStore";

@@ -1,10 +1,11 @@
-import { addLevelListeners } from "./albumLevel";
+import { addLevelListeners } from "./level";
 import { addMediaListeners } from "./mediaSync";
 import { addNotificationListeners } from "./notifications";
 import { addPermissionListeners } from "./permissions";
 import { addPushListeners } from "./push";
 import { addQueryListeners } from "./queries";
 import { addRunListeners } from "./run";
+import { addRunAlarmListeners } from "./runAlarm";
 import { addSyncListeners } from "./sync";
 import { addTimerListeners } from "./timer";
 import type { StartListening } from "./types";
@@ -17,6 +18,7 @@ export function addListeners(startListening: StartListening): void {
   addPermissionListeners(startListening);
   addTimerListeners(startListening);
   addRunListeners(startListening);
+  addRunAlarmListeners(startListening);
   addLevelListeners(startListening);
   addNotificationListeners(startListening);
 }

@@ -1,4 +1,3 @@
-import { isAnyOf } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
 import type { Change } from "../database/changes";
@@ -9,16 +8,15 @@ import {
   type BlockDraft,
   createRun,
   endBlock,
-  isAlarmDue,
   reopenCancelledRun,
   type Run,
   type RunOptions,
 } from "../domain/blocks";
 import type { PlanTask } from "../domain/tasks";
 import { commitChanges } from "./commit";
-import { accountCleared, appStopped, clockTicked } from "./events";
+import { clockTicked } from "./events";
 import { messageChanged } from "./interfaceSlice";
-import { alarmChanged, runChanged, runValue, selectActiveRun } from "./runSlice";
+import { runChanged, runValue, selectActiveRun } from "./runSlice";
 import { ensureTaskStored, setTaskDone } from "./tasks";
 import { stopSession } from "./timer";
 import type { AppThunk, StartListening } from "./types";
@@ -137,38 +135,9 @@ export function undoRunCancellation(): AppThunk {
   };
 }
 
-/** The background has no ticks to end the sound, so there the notification is the alarm. */
-function updateAlarm(): AppThunk {
-  return (dispatch, getState, { services: { haptics, sounds } }) => {
-    const { device, run } = getState();
-    const shouldPlay = device.isInForeground && isAlarmDue(run.current, Date.now());
-    if (shouldPlay === run.isAlarmPlaying) return;
-
-    dispatch(alarmChanged(shouldPlay));
-    if (shouldPlay) {
-      sounds.playSound("alarm");
-      haptics.playHaptic("warning");
-    } else {
-      sounds.stopSound();
-    }
-  };
-}
-
 export function addRunListeners(startListening: StartListening): void {
   startListening({
     actionCreator: clockTicked,
     effect: (_action, { dispatch }) => void dispatch(updateRun(run => run)),
-  });
-
-  startListening({
-    predicate: (action, state, previousState) =>
-      isAnyOf(clockTicked, runChanged)(action) ||
-      state.device.isInForeground !== previousState.device.isInForeground,
-    effect: (_action, { dispatch }) => dispatch(updateAlarm()),
-  });
-
-  startListening({
-    matcher: isAnyOf(accountCleared, appStopped),
-    effect: (_action, { extra }) => extra.services.sounds.stopSound(),
   });
 }

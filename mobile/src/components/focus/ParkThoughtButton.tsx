@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 
 import { useShowSnackbar } from "../../contexts/SnackbarContext";
-import { createTitleSchema } from "../../domain/tasks";
+import { createTitleSchema } from "../../domain/titles";
 import { useAppDispatch } from "../../hooks/useStore";
 import { createTask } from "../../store/tasks";
 import { Button } from "../common/Button";

@@ -1,10 +1,6 @@
+import { sumMinutes } from "../../domain/blocks";
 import { formatCount, formatDuration, formatTime, formatWeekdays } from "../../domain/format";
-import {
-  type Consistency,
-  getFinishTime,
-  type RoutineDraft,
-  sumStepMinutes,
-} from "../../domain/routines";
+import { type Consistency, getFinishTime, type RoutineDraft } from "../../domain/routines";
 
 const STEP_COUNT_COMMENTS = [
   "Let's build a routine",
@@ -38,8 +34,7 @@ export function getEditorComment(
     STEP_COUNT_COMMENTS[steps.length] ??
     (steps.length < LONG_ROUTINE_STEP_COUNT ? "That looks doable" : "That's a full routine");
   if (steps.length === 0) return { title, message: "Steps are optional." };
-  if (!startTime)
-    return { title, message: `It would take ${formatDuration(sumStepMinutes(steps))}.` };
+  if (!startTime) return { title, message: `It would take ${formatDuration(sumMinutes(steps))}.` };
   const finishTime = formatTime(getFinishTime(startTime, steps), uses24HourClock);
   return { title, message: `You'd be done by ${finishTime}.` };
 }

@@ -8,7 +8,7 @@ import {
   toInstant,
   WEEKDAYS_FROM_MONDAY,
 } from "../dates";
-import { createTitleSchema } from "../tasks";
+import { createTitleSchema } from "../titles";
 import { getScheduleStart } from "./occurrences";
 import type { Reminder } from "./types";
 
