@@ -19,7 +19,7 @@ export function TemplatePicker({ onSelect }: { onSelect(draft: RoutineDraft): vo
           onPress={() => onSelect(draft)}
           style={styles.card}>
           <Icon name={icon} color={tones[tone].content} />
-          <AppText variant="captionStrong" color={tones[tone].content}>
+          <AppText variant="captionStrong" color={tones[tone].content} maxFontSizeMultiplier={1.5}>
             {label}
           </AppText>
         </Card>
