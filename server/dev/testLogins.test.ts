@@ -37,3 +37,11 @@ test("a second start keeps the accounts as they are", async () => {
   await createTestLogins(server.dependencies);
   assert.deepEqual(await fullClient.sync(), expectedResponse);
 });
+
+test("each routine of the full login has done days", async () => {
+  const { routines, tasks } = (await fullClient.sync()).changes;
+  assert.deepEqual(
+    routines.map(({ id }) => tasks.some(task => task.routineId === id && task.done)),
+    [true, true],
+  );
+});
