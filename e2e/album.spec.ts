@@ -167,3 +167,19 @@ test("Pip's Rive file plays in the album's header", async ({ page, account }) =>
   const firstFrame = await readFrame();
   await expect.poll(readFrame).not.toBe(firstFrame);
 });
+
+test("scrolling reaches the photos after the first page of a month", async ({ page, account }) => {
+  await seedPhoto(account, "Oldest task", "2026-10-01T09:00:00+02:00");
+  const taskId = await seedTask(account, true);
+  const file = new Blob([(await createPhoto()).buffer]);
+  const upload = { taskId, takenAt: new Date(ALBUM_TIME).toISOString(), file };
+  await Promise.all(Array.from({ length: 60 }, () => account.uploadMedia(upload)));
+  await launchApp(page, { account, time: ALBUM_TIME });
+  await openTab(page, "Album");
+  await getTiles(page).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(getButton(page, /^Photo, Oldest task/)).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
