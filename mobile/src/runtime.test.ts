@@ -83,7 +83,7 @@ describe("a database of schema 3", () => {
     const token = await services.secureStorage.getToken();
 
     const phone = await launchOnFixture({ api, token, isOnline: true });
-    await phone.synchronize();
+    await phone.runSync();
 
     for (const { collection, id } of expected.state.outbox.entries) {
       expect(api.listRows(collection)).toContainEqual(expect.objectContaining({ id }));

@@ -39,7 +39,7 @@ export interface TestPhone {
   listRows<Name extends Collection>(collection: Name): RowTypes[Name][];
   signUp(email?: string): Promise<void>;
   signIn(email?: string): Promise<void>;
-  synchronize(): Promise<void>;
+  runSync(): Promise<void>;
   /** Ends the process. The database and the operating system's state stay. */
   terminateApp(): void;
   /** Terminates the app if it is running, then starts it. */
@@ -75,7 +75,7 @@ export async function createTestPhone(options: TestPhoneOptions = {}): Promise<T
     fakes.terminateApp();
   }
 
-  async function synchronize(): Promise<void> {
+  async function runSync(): Promise<void> {
     await runtime.store.dispatch(requestSync());
   }
 
@@ -97,15 +97,15 @@ export async function createTestPhone(options: TestPhoneOptions = {}): Promise<T
       const body = { email, password: TEST_PASSWORD, displayName: "Test account", timezone };
       const { data } = await signUp({ client: runtime.api, body });
       await runtime.store.dispatch(completeSignIn(data));
-      await synchronize();
+      await runSync();
     },
     async signIn(email = TEST_EMAIL) {
       const body = { email, password: TEST_PASSWORD };
       const { data } = await signIn({ client: runtime.api, body });
       await runtime.store.dispatch(completeSignIn(data));
-      await synchronize();
+      await runSync();
     },
-    synchronize,
+    runSync,
     terminateApp,
     relaunchApp() {
       terminateApp();

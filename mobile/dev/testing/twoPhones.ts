@@ -2,7 +2,7 @@ import { createSignedInPhone, type TestPhone } from "./testPhone";
 
 /** Syncs `firstPhone`, signs a second phone in to its account, and takes both offline. */
 export async function createOfflinePair(firstPhone: TestPhone): Promise<[TestPhone, TestPhone]> {
-  await firstPhone.synchronize();
+  await firstPhone.runSync();
   const secondPhone = await createSignedInPhone({ api: firstPhone.api });
   firstPhone.services.connectivity.setOnline(false);
   secondPhone.services.connectivity.setOnline(false);
@@ -13,6 +13,6 @@ export async function createOfflinePair(firstPhone: TestPhone): Promise<[TestPho
 export async function reconnectPhones(phones: TestPhone[]): Promise<void> {
   for (const phone of [...phones, ...phones]) {
     phone.services.connectivity.setOnline(true);
-    await phone.synchronize();
+    await phone.runSync();
   }
 }

@@ -23,7 +23,7 @@ test("un-doing a task lowers the completion count", async () => {
 test("deleting a done task keeps the completion count", async () => {
   const { phone, task } = await createPhoneWithDoneTask();
   phone.dispatch(commitChanges([{ collection: "tasks", deletedId: task.id }]));
-  await phone.synchronize();
+  await phone.runSync();
 
   expect(getCompletionCount(phone)).toBe(1);
 });

@@ -38,11 +38,11 @@ const MAX_LATITUDE = 85.05;
 const EQUATOR_LENGTH_M = 40_075_016.686;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-function clamp(value: number, min: number, max: number): number {
+function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-function wrap(value: number, period: number): number {
+function wrapValue(value: number, period: number): number {
   return ((value % period) + period) % period;
 }
 
@@ -51,29 +51,32 @@ function getWorldSize(zoom: number): number {
 }
 
 /** To fractions of the world, from its top left corner. */
-function project({ lat, lng }: Coordinates): Offset {
-  const latitude = clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
+function projectCoordinates({ lat, lng }: Coordinates): Offset {
+  const latitude = clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return { x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latitude)) / (2 * Math.PI) };
 }
 
-function unproject({ x, y }: Offset): Coordinates {
+function unprojectOffset({ x, y }: Offset): Coordinates {
   const lat = Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE;
-  return { lat: clamp(lat, -MAX_LATITUDE, MAX_LATITUDE), lng: wrap(x, 1) * 360 - 180 };
+  return { lat: clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE), lng: wrapValue(x, 1) * 360 - 180 };
 }
 
 export function getCoordinatesAt(camera: Camera, offset: Offset): Coordinates {
-  const center = project(camera.center);
+  const center = projectCoordinates(camera.center);
   const worldSize = getWorldSize(camera.zoom);
-  return unproject({ x: center.x + offset.x / worldSize, y: center.y + offset.y / worldSize });
+  return unprojectOffset({
+    x: center.x + offset.x / worldSize,
+    y: center.y + offset.y / worldSize,
+  });
 }
 
 /** Takes the shorter way around the globe. */
 export function getOffsetOf(camera: Camera, coordinates: Coordinates): Offset {
-  const center = project(camera.center);
-  const point = project(coordinates);
+  const center = projectCoordinates(camera.center);
+  const point = projectCoordinates(coordinates);
   const worldSize = getWorldSize(camera.zoom);
   return {
-    x: (wrap(point.x - center.x + 0.5, 1) - 0.5) * worldSize,
+    x: (wrapValue(point.x - center.x + 0.5, 1) - 0.5) * worldSize,
     y: (point.y - center.y) * worldSize,
   };
 }
@@ -85,7 +88,7 @@ export function panCamera(camera: Camera, translation: Offset): Camera {
 
 /** Keeps the point at `focus` where it is. */
 export function zoomCamera(camera: Camera, zoomChange: number, focus: Offset): Camera {
-  const zoom = clamp(camera.zoom + zoomChange, ZOOM_RANGE.min, ZOOM_RANGE.max);
+  const zoom = clampValue(camera.zoom + zoomChange, ZOOM_RANGE.min, ZOOM_RANGE.max);
   return panCamera({ center: getCoordinatesAt(camera, focus), zoom }, focus);
 }
 
@@ -97,7 +100,7 @@ export function convertMetersToDp(meters: number, lat: number, zoom: number): nu
 /** Centers on `center` at the zoom at which `meters` measure `lengthDp`. */
 export function fitCamera(center: Coordinates, meters: number, lengthDp: number): Camera {
   const zoom = Math.log2(lengthDp / convertMetersToDp(meters, center.lat, 0));
-  return { center, zoom: clamp(zoom, ZOOM_RANGE.min, ZOOM_RANGE.max) };
+  return { center, zoom: clampValue(zoom, ZOOM_RANGE.min, ZOOM_RANGE.max) };
 }
 
 /** The tiles that cover the viewport. Their frames are whole dp, which leaves no seams. */
@@ -106,7 +109,7 @@ export function listTiles(camera: Camera, viewport: Size): Tile[] {
   const tileCount = 2 ** z;
   const worldSize = getWorldSize(camera.zoom);
   const tileSize = worldSize / tileCount;
-  const center = project(camera.center);
+  const center = projectCoordinates(camera.center);
   const originX = center.x * worldSize - viewport.width / 2;
   const originY = center.y * worldSize - viewport.height / 2;
   const getLeft = (column: number): number => Math.round(column * tileSize - originX);
@@ -122,7 +125,13 @@ export function listTiles(camera: Camera, viewport: Size): Tile[] {
     ) {
       const [left, top] = [getLeft(column), getTop(row)];
       const frame = { left, top, width: getLeft(column + 1) - left, height: getTop(row + 1) - top };
-      tiles.push({ key: `${z}/${column}/${row}`, z, x: wrap(column, tileCount), y: row, frame });
+      tiles.push({
+        key: `${z}/${column}/${row}`,
+        z,
+        x: wrapValue(column, tileCount),
+        y: row,
+        frame,
+      });
     }
   }
   return tiles;

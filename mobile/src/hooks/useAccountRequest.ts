@@ -21,7 +21,7 @@ export interface AccountFailure {
 
 export interface AccountRequest<Input> {
   /** Does nothing while a request is pending. */
-  send(input: Input): void;
+  sendRequest(input: Input): void;
   clearFailure(): void;
   isPending: boolean;
   /** Null for a failure that `fieldErrorHandlers` has shown. */
@@ -61,7 +61,7 @@ export function useAccountRequest<Input = void>({
   });
 
   return {
-    send(input) {
+    sendRequest(input) {
       if (!isPending) mutate(input);
     },
     clearFailure: reset,

@@ -23,9 +23,9 @@ export interface AiFailure {
 
 export interface AiRequest<Input, Output> {
   /** Resolves to null when the call fails or is cancelled. */
-  send(input: Input): Promise<Output | null>;
+  sendRequest(input: Input): Promise<Output | null>;
   /** Aborts a pending call and clears `failure`. */
-  cancel(): void;
+  cancelRequest(): void;
   isPending: boolean;
   failure: AiFailure | null;
 }
@@ -57,12 +57,12 @@ export function useAiRequest<Input, Output>(
     },
   });
 
-  function cancel(): void {
+  function cancelRequest(): void {
     controller.current?.abort();
     mutation.reset();
   }
 
-  async function send(input: Input): Promise<Output | null> {
+  async function sendRequest(input: Input): Promise<Output | null> {
     controller.current?.abort();
     controller.current = new AbortController();
     const { signal } = controller.current;
@@ -71,8 +71,8 @@ export function useAiRequest<Input, Output>(
   }
 
   return {
-    send,
-    cancel,
+    sendRequest,
+    cancelRequest,
     isPending: mutation.isPending,
     failure: mutation.error && describeFailure(mutation.error),
   };

@@ -68,12 +68,12 @@ export function useAttackSetup(initialSubject: AttackSubject | null): AttackSetu
   const requestBlocks = draftForm.handleSubmit(async draft => {
     // Equal blocks wait behind the request, so a failure or a cancellation leaves a usable plan.
     if (!reviewedDraft) showBlocks(draft, splitEqually(draft));
-    const blocks = await request.send(buildSplitRequest(draft));
+    const blocks = await request.sendRequest(buildSplitRequest(draft));
     if (blocks) showBlocks(draft, blocks);
   });
 
   function editDraft(): void {
-    request.cancel();
+    request.cancelRequest();
     blocksForm.reset();
     setReviewedDraft(null);
   }
@@ -100,7 +100,7 @@ export function useAttackSetup(initialSubject: AttackSubject | null): AttackSetu
     failure: request.failure,
     selectSubject,
     requestBlocks: () => void requestBlocks(),
-    cancelRequest: request.cancel,
+    cancelRequest: request.cancelRequest,
     editDraft,
     startRun,
   };

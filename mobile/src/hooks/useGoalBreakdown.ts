@@ -65,7 +65,7 @@ export function useGoalBreakdown(): GoalBreakdownFlow {
 
   const generateTasks = requestForm.handleSubmit(async request => {
     const previousTasks = draftForm.getValues("tasks");
-    const tasks = await aiRequest.send(request);
+    const tasks = await aiRequest.sendRequest(request);
     if (!tasks) return;
     showPreview({ ...request, isGenerated: true }, tasks);
     if (previousTasks.every(task => task.title === "")) return;
@@ -79,7 +79,7 @@ export function useGoalBreakdown(): GoalBreakdownFlow {
   });
 
   const writeByHand = requestForm.handleSubmit(request => {
-    aiRequest.cancel();
+    aiRequest.cancelRequest();
     const tasks = resizeDraftTasks(draftForm.getValues("tasks"), request.weeks);
     showPreview({ ...request, isGenerated: false }, tasks);
   });
@@ -105,7 +105,7 @@ export function useGoalBreakdown(): GoalBreakdownFlow {
     failure: aiRequest.failure,
     saveError: draftForm.formState.errors.root?.message,
     generateTasks: () => void generateTasks(),
-    cancelRequest: aiRequest.cancel,
+    cancelRequest: aiRequest.cancelRequest,
     writeByHand: () => void writeByHand(),
     editRequest: () => setPreview(null),
     saveGoal,

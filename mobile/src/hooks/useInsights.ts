@@ -59,7 +59,7 @@ export function useInsightRefresh({ findings, aiInsight }: Insights): InsightRef
   const todayInsight = aiInsight?.isFromToday ? aiInsight : null;
   const isInsightMissing = findings !== null && todayInsight === null;
 
-  const requestFirstInsight = useEffectEvent(() => void request.send(false));
+  const requestFirstInsight = useEffectEvent(() => void request.sendRequest(false));
   useEffect(() => {
     if (isInsightMissing) requestFirstInsight();
   }, [isInsightMissing, isOnline]);
@@ -68,7 +68,7 @@ export function useInsightRefresh({ findings, aiInsight }: Insights): InsightRef
     remainingCount: Math.max(0, MAX_REFRESHES_PER_DAY - (todayInsight?.refreshesToday ?? 0)),
     isPending: request.isPending,
     failure: request.failure,
-    refreshInsight: () => void request.send(todayInsight !== null),
-    cancelRequest: request.cancel,
+    refreshInsight: () => void request.sendRequest(todayInsight !== null),
+    cancelRequest: request.cancelRequest,
   };
 }

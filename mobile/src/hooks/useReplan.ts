@@ -21,9 +21,9 @@ export function useReplan(run: Run | null): void {
   const replanningRun = run?.phase === "replanning" ? run : null;
   const failureMessage = request.failure?.message;
 
-  const cancelRequest = useEffectEvent(() => request.cancel());
+  const cancelRequest = useEffectEvent(() => request.cancelRequest());
   const sendRequest = useEffectEvent(async (body: ReplanRequest) => {
-    const blocks = await request.send(body);
+    const blocks = await request.sendRequest(body);
     if (blocks) dispatch(updateRun((current, now) => applyReplan(current, blocks, now)));
   });
 

@@ -15,7 +15,7 @@ async function createExpiredPhone() {
   const phone = await createSignedInPhone();
   phone.api.expireTokens();
   storeTasks(phone, [buildTask()]);
-  await phone.synchronize();
+  await phone.runSync();
   return phone;
 }
 
@@ -113,7 +113,7 @@ describe("signing out", () => {
 
     await phone.dispatch(signOut());
     await jest.advanceTimersByTimeAsync(0);
-    await phone.synchronize();
+    await phone.runSync();
 
     expect(getAuthStatus(phone)).toBe("signedIn");
     expect(phone.getState().interface.message).toMatch("Couldn't sign out");
@@ -128,7 +128,7 @@ describe("signing out", () => {
       return reply;
     });
     storeTasks(phone, [buildTask()]);
-    await phone.synchronize();
+    await phone.runSync();
 
     expect(phone.listRows("tasks")).toEqual([]);
   });
@@ -163,7 +163,7 @@ describe("deleting the account", () => {
     storeTasks(phoneB, [buildTask(), buildTask(), buildTask()]);
     await phoneA.dispatch(deleteAccount());
     phoneB.services.connectivity.setOnline(true);
-    await phoneB.synchronize();
+    await phoneB.runSync();
     expect(getAuthStatus(phoneB)).toBe("signedOut");
 
     await phoneB.signUp();

@@ -26,9 +26,9 @@ test("a goal whose sync reply is lost is stored once on both sides", async () =>
     return null;
   });
   phone.dispatch(createGoal(GOAL_ID, DRAFT));
-  await phone.synchronize();
+  await phone.runSync();
   phone.api.interceptRequests(null);
-  await phone.synchronize();
+  await phone.runSync();
 
   expect(countRows(phone)).toEqual({ goals: 1, tasks: 4 });
   expect(countRows(phone.api)).toEqual({ goals: 1, tasks: 4 });
@@ -69,9 +69,9 @@ test("undoing the deletion restores the goal and its tasks", async () => {
   phone.dispatch(createGoal(GOAL_ID, DRAFT));
   const [goal] = phone.listRows("goals");
   const deletedTasks = phone.dispatch(deleteGoal(GOAL_ID));
-  await phone.synchronize();
+  await phone.runSync();
   phone.dispatch(restoreGoal(goal, deletedTasks));
-  await phone.synchronize();
+  await phone.runSync();
 
   expect(countRows(phone.api)).toEqual({ goals: 1, tasks: 4 });
   expect(countRows(phone)).toEqual({ goals: 1, tasks: 4 });

@@ -38,7 +38,7 @@ test("adding a suggestion again after its done task was deleted keeps the comple
   addAndComplete(phone);
   phone.dispatch(deleteTask(phone.listRows("tasks")[0].id));
   phone.dispatch(addSuggestedTask(SUGGESTION));
-  await phone.synchronize();
+  await phone.runSync();
 
   expect(phone.listRows("tasks")).toMatchObject([{ done: false }]);
   expect(readLifetimeTotals(phone.services.database).completionCount).toBe(1);

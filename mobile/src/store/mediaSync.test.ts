@@ -93,7 +93,7 @@ describe("uploads", () => {
   test("an upload whose row arrives by sync is not sent again", async () => {
     interceptUploads(phone, (_request, forward) => forward() && null);
     await addAndRun();
-    await phone.synchronize();
+    await phone.runSync();
     await runQueue(MINUTE_MS);
     expect(listUploads()).toHaveLength(1);
   });
@@ -212,7 +212,7 @@ describe("deletions", () => {
     const sendReplies = delayUploadReplies();
     const id = await addAndRun();
     await deleteAlbumItem({ client: phone.runtime.api, path: { id } });
-    await phone.synchronize();
+    await phone.runSync();
     await sendReplies();
     expect(listAlbumEntries(phone)).toEqual([]);
     expect(await listFileNames()).toEqual([]);
@@ -252,7 +252,7 @@ describe("cleanup", () => {
     const otherPhone = await createSignedInPhone({ api: phone.api });
     otherPhone.dispatch(deleteAlbumEntry(id));
     await runQueue();
-    await phone.synchronize();
+    await phone.runSync();
     await addAndRun();
     expect(clearImageCaches).toHaveBeenCalledTimes(1);
   });

@@ -81,7 +81,7 @@ function addLoopListeners(startListening: StartListening, mediaLoop: RetryLoop):
     predicate: (action, state, previousState) =>
       isAnyOf(accountCleared, appStopped)(action) ||
       (selectCanReachServer(previousState) && !selectCanReachServer(state)),
-    effect: () => mediaLoop.cancel(),
+    effect: () => mediaLoop.cancelRuns(),
   });
 
   // The running upload is aborted once it is obsolete: deleted, here or on another phone.
@@ -91,7 +91,7 @@ function addLoopListeners(startListening: StartListening, mediaLoop: RetryLoop):
       const activeId = getState().media.activeUpload?.id;
       if (!activeId) return;
       if (readQueuedUploads(services.database).some(({ id }) => id === activeId)) return;
-      mediaLoop.cancel();
+      mediaLoop.cancelRuns();
       void mediaLoop.requestRun();
     },
   });

@@ -106,7 +106,7 @@ export function addNotificationListeners(startListening: StartListening): void {
   // Registered first, so that sign-out aborts the running attempt and not the one that cleans up.
   startListening({
     matcher: isAnyOf(accountCleared, appStopped),
-    effect: (_action, { extra }) => extra.notificationLoop.cancel(),
+    effect: (_action, { extra }) => extra.notificationLoop.cancelRuns(),
   });
 
   startListening({

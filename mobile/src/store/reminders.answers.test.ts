@@ -159,8 +159,8 @@ describe.each(["android", "ios"] as const)("on %s", platform => {
         async (phone, id) => {
           const otherPhone = await createPhone({ api: phone.api });
           otherPhone.dispatch(deleteReminder(id));
-          await otherPhone.synchronize();
-          await phone.synchronize();
+          await otherPhone.runSync();
+          await phone.runSync();
         },
       ],
     ])("%s leaves no notification or geofence", async (_name, stopReminder) => {

@@ -24,7 +24,7 @@ beforeEach(() => {
 async function createPhones() {
   const phoneA = await createSignedInPhone();
   await addReminder(phoneA, REPEATING);
-  await phoneA.synchronize();
+  await phoneA.runSync();
   return [phoneA, await createSignedInPhone({ api: phoneA.api })];
 }
 
@@ -33,8 +33,8 @@ test("Done on one stops the repeats on the other once it syncs", async () => {
   await runUntilTime("08:00:30");
 
   await pressLatest(phoneA, "done");
-  await phoneA.synchronize();
-  await phoneB.synchronize();
+  await phoneA.runSync();
+  await phoneB.runSync();
   await runUntilTime("08:05");
 
   expect(listTimes(phoneB)).toEqual(["08:00"]);
@@ -52,8 +52,8 @@ test.each([
   expect(getFire(phoneB).state).toBe("expired");
 
   phoneB.services.connectivity.setOnline(true);
-  await phoneB.synchronize();
-  await phoneA.synchronize();
+  await phoneB.runSync();
+  await phoneA.runSync();
 
   expect([getFire(phoneA).state, getFire(phoneB).state]).toEqual([expectedState, expectedState]);
 });
@@ -95,7 +95,7 @@ test("a location permission that one loses leaves the reminder on for the other"
 
   phoneA.services.permissions.setStatus("locationAlways", "blocked");
   await openApp(phoneA);
-  await phoneB.synchronize();
+  await phoneB.runSync();
   await flushWork();
 
   expect(phoneA.services.geofence.regions).toHaveLength(0);

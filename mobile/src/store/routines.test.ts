@@ -29,7 +29,7 @@ function setTime(phone, time) {
 async function createPhoneWithRoutine(fields = {}) {
   const phone = await createSignedInPhone();
   phone.dispatch(saveRoutine(ROUTINE_ID, { ...DRAFT, ...fields }));
-  await phone.synchronize();
+  await phone.runSync();
   return phone;
 }
 

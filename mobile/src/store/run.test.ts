@@ -85,7 +85,7 @@ describe("the alarm", () => {
 describe("a time-attack's rows", () => {
   test("reach a second phone, which does not take over the clock", async () => {
     const phone = await createRunningPhone();
-    await phone.synchronize();
+    await phone.runSync();
     const secondPhone = await createSignedInPhone({ api: phone.api });
 
     expect(secondPhone.listRows("attackRuns")).toMatchObject([
@@ -99,11 +99,11 @@ describe("a time-attack's rows", () => {
     const phone = await createRunningPhone();
     await replanNextBlocks(phone, [10, 10, 10, 10]);
     await replanNextBlocks(phone, [15, 15]);
-    await phone.synchronize();
+    await phone.runSync();
     expect(listBlockRows(phone).map(block => block.minutes)).toEqual([20, 10, 15, 15]);
 
     await replanNextBlocks(phone, [5, 5, 5]);
-    await phone.synchronize();
+    await phone.runSync();
     const secondPhone = await createSignedInPhone({ api: phone.api });
     expect(listBlockRows(secondPhone).map(block => block.minutes)).toEqual([20, 10, 15, 5, 5, 5]);
   });

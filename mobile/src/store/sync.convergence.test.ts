@@ -30,7 +30,7 @@ async function synchronizeWithFault(phone, interceptor) {
     phone.api.interceptRequests(null);
     return interceptor(forward);
   });
-  await phone.synchronize();
+  await phone.runSync();
   phone.api.interceptRequests(null);
 }
 
@@ -53,7 +53,7 @@ async function runStep(phone, { action, taskId, skewMs }, sessionIds) {
     case "toggleNetwork":
       return connectivity.setOnline(!connectivity.isOnline);
     case "synchronize":
-      return phone.synchronize();
+      return phone.runSync();
     case "loseReply":
       return synchronizeWithFault(phone, forward => (forward(), null));
     case "terminateBeforeRequest":
@@ -85,7 +85,7 @@ test("three phones converge with nothing lost or doubled, whatever fails in betw
 
     for (const step of stepList) await runStep(phones[step.phoneIndex], step, sessionIds);
     for (const phone of phones) phone.services.connectivity.setOnline(true);
-    for (const phone of [...phones, ...phones]) await phone.synchronize();
+    for (const phone of [...phones, ...phones]) await phone.runSync();
 
     const serverTasks = api.listRows("tasks").filter(task => !task.deletedAt);
     for (const phone of phones) {

@@ -17,7 +17,7 @@ async function createTwoPhones() {
 }
 
 async function synchronizeInTurn(...phones) {
-  for (const phone of phones) await phone.synchronize();
+  for (const phone of phones) await phone.runSync();
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-11T08:00Z") }));
@@ -37,7 +37,7 @@ test("a change made offline survives a relaunch and is sent on reconnect", async
 test("a push message pulls the other phone's change", async () => {
   const [phoneA, phoneB] = await createTwoPhones();
   storeTasks(phoneA, [buildTask()]);
-  await phoneA.synchronize();
+  await phoneA.runSync();
   phoneB.services.pushGateway.emitMessage();
   await jest.advanceTimersByTimeAsync(0);
 
@@ -79,7 +79,7 @@ test("edits are stamped with the server's clock", async () => {
     ...forward(),
     headers: { date: "Mon, 11 Jan 2027 07:00:00 GMT" },
   }));
-  await phone.synchronize();
+  await phone.runSync();
   storeTasks(phone, [buildTask()]);
 
   expect(phone.listRows("tasks")[0].updatedAt).toBe("2027-01-11T07:00:00.000Z");
@@ -92,9 +92,9 @@ test("a deletion reaches a phone that was offline", async () => {
   await synchronizeInTurn(phoneA, phoneB);
   phoneB.services.connectivity.setOnline(false);
   phoneA.dispatch(commitChanges([{ collection: "tasks", deletedId: task.id }]));
-  await phoneA.synchronize();
+  await phoneA.runSync();
   phoneB.services.connectivity.setOnline(true);
-  await phoneB.synchronize();
+  await phoneB.runSync();
 
   expect(phoneB.listRows("tasks")).toEqual([]);
 });
@@ -106,9 +106,9 @@ test("the older of two conflicting edits is replaced without a message", async (
   storeTasks(phoneB, [{ ...task, title: "Older" }]);
   await jest.advanceTimersByTimeAsync(5000);
   storeTasks(phoneA, [{ ...task, title: "Newer" }]);
-  await phoneA.synchronize();
+  await phoneA.runSync();
   phoneB.services.connectivity.setOnline(true);
-  await phoneB.synchronize();
+  await phoneB.runSync();
 
   expect(getTitles(phoneB.listRows("tasks"))).toEqual(["Newer"]);
   expect(phoneB.getState().interface.message).toBeNull();
@@ -118,7 +118,7 @@ test.each([401, 408, 429, 500])("status %i keeps the changes for a retry", async
   const phone = await createSignedInPhone();
   phone.api.interceptRequests(() => ({ status }));
   storeTasks(phone, buildTasks(4));
-  await phone.synchronize();
+  await phone.runSync();
   expect(getOutboxSize(phone)).toBe(4);
 
   phone.api.interceptRequests(null);
@@ -131,7 +131,7 @@ test("a login page from a captive portal acknowledges nothing", async () => {
   const phone = await createSignedInPhone();
   phone.api.interceptRequests(() => ({ status: 200, body: "<html>Sign in to Wi-Fi</html>" }));
   storeTasks(phone, buildTasks(4));
-  await phone.synchronize();
+  await phone.runSync();
 
   expect(getOutboxSize(phone)).toBe(4);
 });
@@ -139,7 +139,7 @@ test("a login page from a captive portal acknowledges nothing", async () => {
 test("one invalid change among 50 is dropped alone, and the user is told", async () => {
   const phone = await createSignedInPhone();
   storeTasks(phone, [...buildTasks(49), buildTask({ title: "" })]);
-  await phone.synchronize();
+  await phone.runSync();
 
   expect(phone.api.listRows("tasks")).toHaveLength(49);
   expect(phone.listRows("tasks")).toHaveLength(49);
@@ -150,12 +150,12 @@ test("a change that gets the whole request refused is found and replaced by the 
   const phone = await createSignedInPhone();
   const task = buildTask({ title: "Stored" });
   storeTasks(phone, [task]);
-  await phone.synchronize();
+  await phone.runSync();
   phone.api.interceptRequests(({ body }, forward) =>
     JSON.stringify(body).includes("Refused") ? createProblem(400, "invalid_request") : forward(),
   );
   storeTasks(phone, [...buildTasks(5), { ...task, title: "Refused" }, ...buildTasks(4)]);
-  await phone.synchronize();
+  await phone.runSync();
 
   expect(phone.api.listRows("tasks")).toHaveLength(10);
   expect(getTitles(phone.listRows("tasks"))).toContain("Stored");
@@ -165,7 +165,7 @@ test("a proxy that refuses every request makes the app drop nothing", async () =
   const phone = await createSignedInPhone();
   phone.api.interceptRequests(() => ({ status: 404 }));
   storeTasks(phone, buildTasks(4));
-  await phone.synchronize();
+  await phone.runSync();
 
   expect(getOutboxSize(phone)).toBe(4);
 });
@@ -177,7 +177,7 @@ test("a proxy that refuses one request makes the app drop nothing", async () => 
     return { status: 404 };
   });
   storeTasks(phone, [buildTask()]);
-  await phone.synchronize();
+  await phone.runSync();
 
   expect(phone.api.listRows("tasks")).toHaveLength(1);
 });
@@ -191,7 +191,7 @@ test("a row edited while its request is in flight is sent again", async () => {
     return forward();
   });
   storeTasks(phone, [task]);
-  await phone.synchronize();
+  await phone.runSync();
 
   expect(getTitles(phone.api.listRows("tasks"))).toEqual(["Edited in flight"]);
 });
@@ -199,7 +199,7 @@ test("a row edited while its request is in flight is sent again", async () => {
 test("more rows than fit one request or one reply all arrive", async () => {
   const phoneA = await createSignedInPhone();
   storeTasks(phoneA, buildTasks(2100));
-  await phoneA.synchronize();
+  await phoneA.runSync();
   const phoneB = await createSignedInPhone({ api: phoneA.api });
 
   expect(phoneB.listRows("tasks")).toHaveLength(2100);
@@ -208,7 +208,7 @@ test("more rows than fit one request or one reply all arrive", async () => {
 test("a zone change does not overwrite another phone's settings", async () => {
   const [phoneA, phoneB] = await createTwoPhones();
   phoneA.dispatch(updateProfile({ focusMinutes: 50 }));
-  await phoneA.synchronize();
+  await phoneA.runSync();
   phoneB.services.device.setTimeZone("Asia/Seoul");
   await jest.advanceTimersByTimeAsync(2000);
 

@@ -3,7 +3,7 @@ import { isAnyOf } from "@reduxjs/toolkit";
 import { readOutbox } from "../database/outbox";
 import { formatCount } from "../domain/format";
 import type { SyncOutcome } from "../sync/syncReply";
-import { synchronize } from "../sync/synchronize";
+import { synchronizeRows } from "../sync/synchronize";
 import { reportTimeZone } from "../sync/timeZone";
 import { accountCleared, appLaunched, appStopped, dataChanged } from "./events";
 import { messageChanged } from "./interfaceSlice";
@@ -58,7 +58,7 @@ export function attemptSync(signal: AbortSignal): AppThunk<Promise<void>> {
     if (getState().outbox.activity === "idle") dispatch(syncActivityChanged("running"));
     try {
       await reportTimeZone(context, getState().device.calendar.timeZone);
-      await synchronize(context);
+      await synchronizeRows(context);
       dispatch(syncActivityChanged("idle"));
     } catch (error) {
       if (!signal.aborted) dispatch(syncActivityChanged("failed"));
@@ -83,6 +83,6 @@ export function addSyncListeners(startListening: StartListening): void {
 
   startListening({
     matcher: isAnyOf(accountCleared, appStopped),
-    effect: (_action, { extra }) => extra.syncLoop.cancel(),
+    effect: (_action, { extra }) => extra.syncLoop.cancelRuns(),
   });
 }

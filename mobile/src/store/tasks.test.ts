@@ -34,7 +34,7 @@ test("creating a task with a stored id leaves that task as it is", async () => {
 test("a due date is the same on a phone in another zone", async () => {
   const seoulPhone = await createSignedInPhone({ timeZone: "Asia/Seoul" });
   seoulPhone.dispatch(createTask({ title: "Buy stamps", dueDate: "2027-03-14" }));
-  await seoulPhone.synchronize();
+  await seoulPhone.runSync();
   const otherPhone = await createSignedInPhone({
     api: seoulPhone.api,
     timeZone: "America/Los_Angeles",
@@ -80,9 +80,9 @@ test("an edit made on an older copy keeps a later completion", async () => {
 test("undoing a synced deletion restores the task on the server", async () => {
   const { phone, task } = await createPhoneWithTask();
   const deletedTask = phone.dispatch(deleteTask(task.id));
-  await phone.synchronize();
+  await phone.runSync();
   phone.dispatch(restoreTask(deletedTask));
-  await phone.synchronize();
+  await phone.runSync();
 
   expect(phone.api.listRows("tasks")).toMatchObject([{ title: task.title, deletedAt: null }]);
 });

@@ -30,7 +30,7 @@ test("cancelling stops the retries", async () => {
   const runAttempt = jest.fn().mockRejectedValue(new Error("Network Error"));
   const loop = createRetryLoop(runAttempt);
   await loop.requestRun();
-  loop.cancel();
+  loop.cancelRuns();
   await jest.advanceTimersByTimeAsync(200_000);
 
   expect(runAttempt).toHaveBeenCalledTimes(1);

@@ -9,7 +9,7 @@ export interface RetryLoop {
    */
   requestRun(): Promise<void>;
   /** Aborts the running attempt and drops the waiting one. The loop stays usable. */
-  cancel(): void;
+  cancelRuns(): void;
 }
 
 export function createRetryLoop(runAttempt: (signal: AbortSignal) => Promise<void>): RetryLoop {
@@ -42,12 +42,12 @@ export function createRetryLoop(runAttempt: (signal: AbortSignal) => Promise<voi
     return latestRun;
   }
 
-  function cancel(): void {
+  function cancelRuns(): void {
     controller.abort();
     controller = new AbortController();
     isRunWaiting = false;
     clearTimeout(retryTimeout);
   }
 
-  return { requestRun, cancel };
+  return { requestRun, cancelRuns };
 }

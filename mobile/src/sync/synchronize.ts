@@ -69,7 +69,7 @@ async function retryOrDropChange(context: SyncContext, entry: OutboxEntry): Prom
 }
 
 /** Pushes the outbox and pulls every page. Rejects, keeping the outbox, when a retry is needed. */
-export async function synchronize(context: SyncContext): Promise<void> {
+export async function synchronizeRows(context: SyncContext): Promise<void> {
   const { database } = context;
   let batchSize = MAX_BATCH_SIZE;
   let hasMore = true;

@@ -36,20 +36,20 @@ export function useAuthentication<Input extends { email: string }>(
     fieldErrorHandlers,
   });
 
-  function send(input: Input): void {
+  function sendRequest(input: Input): void {
     Keyboard.dismiss();
     if (unsyncedCount > 0 && input.email !== storedEmail) setUnconfirmedInput(input);
-    else request.send(input);
+    else request.sendRequest(input);
   }
 
   function confirmSwitch(): void {
-    if (unconfirmedInput) request.send(unconfirmedInput);
+    if (unconfirmedInput) request.sendRequest(unconfirmedInput);
     setUnconfirmedInput(null);
   }
 
   return {
     ...request,
-    send,
+    sendRequest,
     switchAccountDialog: (
       <ConfirmDialog
         isVisible={unconfirmedInput !== null}

@@ -82,7 +82,7 @@ test("a level reached in the background waits for the foreground", async () => {
 
 test("the first sync on a new phone does not replay it", async () => {
   phone.dispatch(setTaskDone(TENTH_TASK, true));
-  await phone.synchronize();
+  await phone.runSync();
   const newPhone = await createTestPhone({ api: phone.api });
   await renderApp(newPhone);
   await act(() => newPhone.signIn());

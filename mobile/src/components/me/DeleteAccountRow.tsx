@@ -18,7 +18,7 @@ export function DeleteAccountRow(): ReactNode {
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { send, clearFailure, failure, isPending } = useAccountRequest({
+  const { sendRequest, clearFailure, failure, isPending } = useAccountRequest({
     sendRequest: () => dispatch(deleteAccount()),
     onSuccess: () => showSnackbar({ text: "Your account and all its data are deleted" }),
   });
@@ -45,7 +45,7 @@ export function DeleteAccountRow(): ReactNode {
         isDestructive
         isLoading={isPending}
         error={failure ? describeFailure(failure) : undefined}
-        onConfirm={send}
+        onConfirm={sendRequest}
         onCancel={() => setIsConfirming(false)}
       />
     </>

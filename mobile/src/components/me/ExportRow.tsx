@@ -16,7 +16,7 @@ const DESCRIPTION =
 export function ExportRow(): ReactNode {
   const dispatch = useAppDispatch();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { send, clearFailure, failure, isPending } = useAccountRequest({
+  const { sendRequest, clearFailure, failure, isPending } = useAccountRequest({
     sendRequest: () => dispatch(exportData()),
     onSuccess: () => setIsSheetVisible(false),
   });
@@ -46,7 +46,7 @@ export function ExportRow(): ReactNode {
             label={isPending ? "Preparing…" : "Export"}
             icon="share-outline"
             isLoading={isPending}
-            onPress={send}
+            onPress={sendRequest}
           />
         }>
         {failure && <FailureNotice title="Couldn't export your data" failure={failure} />}

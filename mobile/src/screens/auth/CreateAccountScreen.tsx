@@ -29,7 +29,7 @@ export function CreateAccountScreen({ route }: AuthScreenProps<"CreateAccount">)
     resolver: zodResolver(createAccountSchema),
     defaultValues: { displayName: "", email: "", password: "", ...route.params },
   });
-  const { send, failure, isPending, switchAccountDialog } = useAuthentication<
+  const { sendRequest, failure, isPending, switchAccountDialog } = useAuthentication<
     Omit<SignUpRequest, "timezone">
   >((values, client) => signUp({ client, body: { ...values, timezone: timeZone } }), {
     email_taken: () => setError("email", { type: "taken", message: EMAIL_TAKEN_MESSAGE }),
@@ -37,7 +37,7 @@ export function CreateAccountScreen({ route }: AuthScreenProps<"CreateAccount">)
   const { discardDialog } = useDiscardGuard(
     formState.isDirty && formState.errors.email?.type !== "taken",
   );
-  const submitForm = (): void => void handleSubmit(send)();
+  const submitForm = (): void => void handleSubmit(sendRequest)();
 
   return (
     <Screen

@@ -22,11 +22,11 @@ export function ForgotPasswordScreen({
     resolver: zodResolver(forgotPasswordSchema),
     defaultValues: route.params,
   });
-  const { send, failure, isPending } = useAccountRequest<PasswordResetRequest>({
+  const { sendRequest, failure, isPending } = useAccountRequest<PasswordResetRequest>({
     sendRequest: (body, client) => requestPasswordReset({ client, body }),
     onSuccess: ({ email }) => navigation.navigate("ResetPassword", { email }),
   });
-  const submitForm = (): void => void handleSubmit(send)();
+  const submitForm = (): void => void handleSubmit(sendRequest)();
 
   return (
     <Screen

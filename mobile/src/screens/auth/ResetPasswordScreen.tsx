@@ -37,7 +37,8 @@ export function ResetPasswordScreen({ route }: AuthScreenProps<"ResetPassword">)
     sendRequest: (_input, client) => requestPasswordReset({ client, body: { email } }),
     onSuccess: () => showSnackbar({ text: "A new code is on its way" }),
   });
-  const submitForm = (): void => void handleSubmit(values => reset.send({ ...values, email }))();
+  const submitForm = (): void =>
+    void handleSubmit(values => reset.sendRequest({ ...values, email }))();
 
   return (
     <Screen
@@ -71,7 +72,7 @@ export function ResetPasswordScreen({ route }: AuthScreenProps<"ResetPassword">)
         label="Send a new code"
         variant="text"
         isLoading={resend.isPending}
-        onPress={resend.send}
+        onPress={resend.sendRequest}
       />
       {reset.switchAccountDialog}
     </Screen>

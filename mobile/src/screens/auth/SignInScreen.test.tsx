@@ -97,7 +97,7 @@ describe("after the session has expired with an unsynced change", () => {
     await (await createTestPhone({ api: phone.api })).signUp("other@example.com");
     phone.api.expireTokens();
     phone.dispatch(updateProfile({ focusMinutes: 50 }));
-    await phone.synchronize();
+    await phone.runSync();
     await renderApp(phone);
     return phone;
   }

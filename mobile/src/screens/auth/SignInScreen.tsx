@@ -28,10 +28,10 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactNo
     values: { email: isExpired && storedEmail ? storedEmail : "", password: "" },
     resetOptions: { keepDirtyValues: true },
   });
-  const { send, failure, isPending, switchAccountDialog } = useAuthentication<SignInRequest>(
+  const { sendRequest, failure, isPending, switchAccountDialog } = useAuthentication<SignInRequest>(
     (body, client) => signIn({ client, body }),
   );
-  const submitForm = (): void => void handleSubmit(send)();
+  const submitForm = (): void => void handleSubmit(sendRequest)();
 
   return (
     <Screen contentStyle={styles.content}>

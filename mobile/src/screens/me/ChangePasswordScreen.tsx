@@ -29,7 +29,7 @@ export function ChangePasswordScreen({
     defaultValues: { currentPassword: "", newPassword: "" },
   });
   const { discardDialog, allowRemoval } = useDiscardGuard(formState.isDirty);
-  const { send, failure, isPending } = useAccountRequest<PasswordChange>({
+  const { sendRequest, failure, isPending } = useAccountRequest<PasswordChange>({
     sendRequest: (body, client) => changePassword({ client, body }),
     onSuccess() {
       showSnackbar({ text: "Password changed" });
@@ -41,7 +41,7 @@ export function ChangePasswordScreen({
         setError("currentPassword", { message: "This isn't your current password" }),
     },
   });
-  const submitForm = (): void => void handleSubmit(send)();
+  const submitForm = (): void => void handleSubmit(sendRequest)();
 
   return (
     <Screen
