@@ -51,10 +51,10 @@ async function signUp(adapter) {
   const { token, user } = (await sdk.signUp({ client, body })).data;
   client.setConfig({ auth: token });
 
-  const sync = async (changes, syncCursor = 0) =>
+  const pushChanges = async (changes, syncCursor = 0) =>
     (await sdk.syncChanges({ client, body: { syncCursor, changes } })).data;
-  const pullAll = async () => (await sync({})).changes;
-  return { client, credentials, user, sync, pullAll };
+  const pullAll = async () => (await pushChanges({})).changes;
+  return { client, credentials, user, pushChanges, pullAll };
 }
 
 for (const [name, createAdapter] of Object.entries(ADAPTERS)) {
@@ -105,77 +105,81 @@ for (const [name, createAdapter] of Object.entries(ADAPTERS)) {
     });
 
     test("returns only the rows written after the cursor", async () => {
-      const { sync } = await signUp(createAdapter());
-      const { syncCursor } = await sync({ tasks: [buildTask()] });
+      const { pushChanges } = await signUp(createAdapter());
+      const { syncCursor } = await pushChanges({ tasks: [buildTask()] });
       const laterTask = buildTask();
-      await sync({ tasks: [laterTask] });
+      await pushChanges({ tasks: [laterTask] });
 
-      expect((await sync({}, syncCursor)).changes.tasks).toMatchObject([laterTask]);
+      expect((await pushChanges({}, syncCursor)).changes.tasks).toMatchObject([laterTask]);
     });
 
     test("keeps the stored row on a tie and returns it", async () => {
-      const { sync } = await signUp(createAdapter());
+      const { pushChanges } = await signUp(createAdapter());
       const task = buildTask();
-      await sync({ tasks: [task] });
+      await pushChanges({ tasks: [task] });
 
-      expect((await sync({ tasks: [{ ...task, title: "Tied" }] })).rejectedChanges).toMatchObject([
-        { collection: "tasks", id: task.id, code: "stale", storedRow: task },
-      ]);
+      expect(
+        (await pushChanges({ tasks: [{ ...task, title: "Tied" }] })).rejectedChanges,
+      ).toMatchObject([{ collection: "tasks", id: task.id, code: "stale", storedRow: task }]);
     });
 
     test("rejects an invalid change and stores the others", async () => {
-      const { sync, pullAll } = await signUp(createAdapter());
-      const reply = await sync({ tasks: [buildTask({ title: "" }), buildTask()] });
+      const { pushChanges, pullAll } = await signUp(createAdapter());
+      const reply = await pushChanges({ tasks: [buildTask({ title: "" }), buildTask()] });
 
       expect(reply.rejectedChanges).toMatchObject([{ code: "invalid", storedRow: null }]);
       expect((await pullAll()).tasks).toHaveLength(1);
     });
 
     test("keeps the stored value of an absent optional field", async () => {
-      const { sync, pullAll } = await signUp(createAdapter());
+      const { pushChanges, pullAll } = await signUp(createAdapter());
       const task = buildTask();
-      await sync({ tasks: [{ ...task, estimatedMinutes: 15 }] });
-      await sync({ tasks: [{ ...task, updatedAt: LATER }] });
+      await pushChanges({ tasks: [{ ...task, estimatedMinutes: 15 }] });
+      await pushChanges({ tasks: [{ ...task, updatedAt: LATER }] });
 
       expect((await pullAll()).tasks).toMatchObject([{ updatedAt: LATER, estimatedMinutes: 15 }]);
     });
 
     test("keeps only the done flag of a deleted task", async () => {
-      const { sync, pullAll } = await signUp(createAdapter());
+      const { pushChanges, pullAll } = await signUp(createAdapter());
       const task = buildTask({ done: true });
       const tombstone = { id: task.id, updatedAt: LATER, deletedAt: LATER, done: true };
-      await sync({ tasks: [task] });
-      await sync({ tasks: [tombstone] });
+      await pushChanges({ tasks: [task] });
+      await pushChanges({ tasks: [tombstone] });
 
       expect((await pullAll()).tasks).toEqual([tombstone]);
     });
 
     test("clamps an updatedAt from the future and returns the row", async () => {
-      const { sync } = await signUp(createAdapter());
-      const reply = await sync({ tasks: [buildTask({ updatedAt: "2099-01-01T00:00:00.000Z" })] });
+      const { pushChanges } = await signUp(createAdapter());
+      const reply = await pushChanges({
+        tasks: [buildTask({ updatedAt: "2099-01-01T00:00:00.000Z" })],
+      });
 
       expect(Date.parse(reply.changes.tasks[0].updatedAt)).toBeLessThanOrEqual(Date.now());
     });
 
     test("lets a confirmed fire replace a newer unconfirmed one", async () => {
-      const { sync, pullAll } = await signUp(createAdapter());
+      const { pushChanges, pullAll } = await signUp(createAdapter());
       const fire = { id: randomUUID(), reminderId: randomUUID(), firedAt: EARLIER, repeatsSent: 0 };
-      await sync({ reminderFires: [{ ...fire, state: "pending", updatedAt: LATER }] });
-      await sync({ reminderFires: [{ ...fire, state: "confirmed", updatedAt: EARLIER }] });
+      await pushChanges({ reminderFires: [{ ...fire, state: "pending", updatedAt: LATER }] });
+      await pushChanges({ reminderFires: [{ ...fire, state: "confirmed", updatedAt: EARLIER }] });
 
       expect((await pullAll()).reminderFires).toMatchObject([{ state: "confirmed" }]);
     });
 
     test("rejects the 21st place reminder", async () => {
-      const { sync } = await signUp(createAdapter());
-      const reply = await sync({ reminders: Array.from({ length: 21 }, buildPlaceReminder) });
+      const { pushChanges } = await signUp(createAdapter());
+      const reply = await pushChanges({
+        reminders: Array.from({ length: 21 }, buildPlaceReminder),
+      });
 
       expect(reply.rejectedChanges).toMatchObject([{ code: "limit_exceeded" }]);
     });
 
     test("derives the level and ignores a pushed one", async () => {
-      const { client, user, sync } = await signUp(createAdapter());
-      await sync({
+      const { client, user, pushChanges } = await signUp(createAdapter());
+      await pushChanges({
         tasks: Array.from({ length: 10 }, () => buildTask({ done: true })),
         users: [{ ...user, level: 5, updatedAt: new Date(Date.now() + 1000).toISOString() }],
       });
@@ -200,7 +204,7 @@ for (const [name, createAdapter] of Object.entries(ADAPTERS)) {
 
     test("shows a user nothing of another's", async () => {
       const adapter = createAdapter();
-      await (await signUp(adapter)).sync({ tasks: [buildTask()] });
+      await (await signUp(adapter)).pushChanges({ tasks: [buildTask()] });
 
       expect((await (await signUp(adapter)).pullAll()).tasks ?? []).toEqual([]);
     });

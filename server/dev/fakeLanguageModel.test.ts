@@ -20,12 +20,12 @@ function setServerMode(mode) {
   return supertest(app).put("/dev/ai-mode").send({ mode }).expect(200);
 }
 
-function post(path, body) {
+function postJson(path, body) {
   return supertest(app).post(path).auth(token, { type: "bearer" }).send(body);
 }
 
 function requestBreakdown() {
-  return post("/v1/ai/goal-breakdown", { title: "Learn guitar", weeks: 2 });
+  return postJson("/v1/ai/goal-breakdown", { title: "Learn guitar", weeks: 2 });
 }
 
 test("a goal gets two tasks per week", async () => {
@@ -37,7 +37,11 @@ test("a goal gets two tasks per week", async () => {
 });
 
 test("a 60-minute run is split into three equal blocks", async () => {
-  const { body } = await post("/v1/ai/replan", { title: "Report", totalMinutes: 60, blocks: [] });
+  const { body } = await postJson("/v1/ai/replan", {
+    title: "Report",
+    totalMinutes: 60,
+    blocks: [],
+  });
   assert.deepEqual(
     body.blocks.map(block => block.minutes),
     [20, 20, 20],

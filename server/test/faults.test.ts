@@ -24,12 +24,12 @@ const buildBatch = () => ({
 const listIds = changes => [...changes.focusSessions, ...changes.tasks].map(({ id }) => id);
 
 /** Sends from four loops until a request fails. Calls `injectFault` while they run. */
-async function sendUntilFault(createPayload, send, injectFault) {
+async function sendUntilFault(createPayload, sendPayload, injectFault) {
   const outcome = { acknowledged: [], failed: [], failureStatuses: [] };
   const loops = Array.from({ length: 4 }, async () => {
     while (outcome.failed.length === 0) {
       const payload = createPayload();
-      const response = await send(payload).catch(() => undefined);
+      const response = await sendPayload(payload).catch(() => undefined);
       (response?.ok ? outcome.acknowledged : outcome.failed).push(payload);
       if (!response?.ok) outcome.failureStatuses.push(response?.status);
     }
@@ -45,9 +45,9 @@ async function sendUntilFault(createPayload, send, injectFault) {
 
 function syncUntilFault(serverUrl, client, injectFault) {
   const { api } = createClient(serverUrl, client);
-  const send = changes =>
+  const sendChanges = changes =>
     api.post("/v1/sync").send({ syncCursor: Number.MAX_SAFE_INTEGER, changes });
-  return sendUntilFault(buildBatch, send, injectFault);
+  return sendUntilFault(buildBatch, sendChanges, injectFault);
 }
 
 async function listStoredIds({ userId }) {

@@ -15,12 +15,15 @@ const BERLIN = { lat: 52.52, lng: 13.405 };
 const VIEWPORT = { width: 350, height: 220 };
 const OPTIONS = { seed: 6, numRuns: 100 };
 
-const number = (min, max) => fc.double({ min, max, noNaN: true });
+const createNumberArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
 const cameras = fc.record({
-  center: fc.record({ lat: number(-70, 70), lng: number(-180, 180) }),
-  zoom: number(4, 17),
+  center: fc.record({ lat: createNumberArbitrary(-70, 70), lng: createNumberArbitrary(-180, 180) }),
+  zoom: createNumberArbitrary(4, 17),
 });
-const offsets = fc.record({ x: number(-175, 175), y: number(-110, 110) });
+const offsets = fc.record({
+  x: createNumberArbitrary(-175, 175),
+  y: createNumberArbitrary(-110, 110),
+});
 const closeToOffset = ({ x, y }) => ({ x: expect.closeTo(x, 3), y: expect.closeTo(y, 3) });
 
 test("Berlin's center lies on the tile 15/17604/10746", () => {
@@ -51,7 +54,7 @@ test("a pin is drawn where it was dropped, across the date line too", () => {
 
 test("zooming keeps the point between the fingers in place", () => {
   fc.assert(
-    fc.property(cameras, offsets, number(-1, 1), (camera, focus, zoomChange) => {
+    fc.property(cameras, offsets, createNumberArbitrary(-1, 1), (camera, focus, zoomChange) => {
       const point = getCoordinatesAt(camera, focus);
       expect(getOffsetOf(zoomCamera(camera, zoomChange, focus), point)).toEqual(
         closeToOffset(focus),
@@ -63,11 +66,16 @@ test("zooming keeps the point between the fingers in place", () => {
 
 test("any drag leaves the center at valid coordinates", () => {
   fc.assert(
-    fc.property(cameras, number(-1e7, 1e7), number(-1e7, 1e7), (camera, x, y) => {
-      const { lat, lng } = panCamera(camera, { x, y }).center;
-      expect(Math.abs(lat)).toBeLessThanOrEqual(90);
-      expect(Math.abs(lng)).toBeLessThanOrEqual(180);
-    }),
+    fc.property(
+      cameras,
+      createNumberArbitrary(-1e7, 1e7),
+      createNumberArbitrary(-1e7, 1e7),
+      (camera, x, y) => {
+        const { lat, lng } = panCamera(camera, { x, y }).center;
+        expect(Math.abs(lat)).toBeLessThanOrEqual(90);
+        expect(Math.abs(lng)).toBeLessThanOrEqual(180);
+      },
+    ),
     OPTIONS,
   );
 });

@@ -3,21 +3,21 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { allocateMinutes } from "./allocateMinutes.js";
 
-function allocate(proposedMinutes, totalMinutes) {
+function allocateBlockMinutes(proposedMinutes, totalMinutes) {
   const blocks = proposedMinutes.map(minutes => ({ minutes }));
   return allocateMinutes(blocks, totalMinutes).map(block => block.minutes);
 }
 
 test("keeps the proposed proportions", () => {
-  assert.deepEqual(allocate([10, 20, 30], 120), [20, 40, 60]);
+  assert.deepEqual(allocateBlockMinutes([10, 20, 30], 120), [20, 40, 60]);
 });
 
 test("gives a remainder to the earliest blocks", () => {
-  assert.deepEqual(allocate([1, 1, 1], 50), [17, 17, 16]);
+  assert.deepEqual(allocateBlockMinutes([1, 1, 1], 50), [17, 17, 16]);
 });
 
 test("raises a short block to 5 minutes at the expense of the others", () => {
-  assert.deepEqual(allocate([1, 20, 19], 40), [5, 18, 17]);
+  assert.deepEqual(allocateBlockMinutes([1, 20, 19], 40), [5, 18, 17]);
 });
 
 test("returns a proposal that already fits unchanged", () => {
@@ -25,7 +25,7 @@ test("returns a proposal that already fits unchanged", () => {
   fc.assert(
     fc.property(proposals, proposedMinutes => {
       const totalMinutes = proposedMinutes.reduce((sum, minutes) => sum + minutes);
-      assert.deepEqual(allocate(proposedMinutes, totalMinutes), proposedMinutes);
+      assert.deepEqual(allocateBlockMinutes(proposedMinutes, totalMinutes), proposedMinutes);
     }),
     { seed: 1 },
   );

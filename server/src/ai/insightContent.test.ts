@@ -24,7 +24,7 @@ const VALID_REPLY = {
   todaySuggestion: { startHour: 9, minutes: 25 },
 };
 
-function generate(replyOverrides, aggregates = AGGREGATES) {
+function generateWithReply(replyOverrides, aggregates = AGGREGATES) {
   const model = {
     createCompletion: async () => JSON.stringify({ ...VALID_REPLY, ...replyOverrides }),
   };
@@ -33,7 +33,7 @@ function generate(replyOverrides, aggregates = AGGREGATES) {
 }
 
 test("converts slot names to weekdays and hours", async () => {
-  assert.deepEqual(await generate(), {
+  assert.deepEqual(await generateWithReply(), {
     bestSessionMinutes: 25,
     highSlots: [{ weekday: 1, hour: 9 }],
     lowSlots: [{ weekday: 1, hour: 15 }],
@@ -43,12 +43,14 @@ test("converts slot names to weekdays and hours", async () => {
 });
 
 test("lists a repeated slot once", async () => {
-  const { highSlots } = await generate({ highSlots: ["Monday 09:00", "Monday 09:00"] });
+  const { highSlots } = await generateWithReply({ highSlots: ["Monday 09:00", "Monday 09:00"] });
   assert.equal(highSlots.length, 1);
 });
 
 test("moves the suggestion out of a low slot", async () => {
-  const { todaySuggestion } = await generate({ todaySuggestion: { startHour: 15, minutes: 25 } });
+  const { todaySuggestion } = await generateWithReply({
+    todaySuggestion: { startHour: 15, minutes: 25 },
+  });
   assert.equal(todaySuggestion.start, "14:30");
 });
 
@@ -65,11 +67,11 @@ const invalidReplies = {
 };
 for (const [description, overrides] of Object.entries(invalidReplies)) {
   test(`a reply with ${description} is invalid`, async () => {
-    await assert.rejects(generate(overrides), { failure: "invalidReply" });
+    await assert.rejects(generateWithReply(overrides), { failure: "invalidReply" });
   });
 }
 
 test("any low slot is invalid when no session was abandoned", async () => {
   const aggregates = { ...AGGREGATES, slots: AGGREGATES.slots.slice(0, 1) };
-  await assert.rejects(generate({}, aggregates), { failure: "invalidReply" });
+  await assert.rejects(generateWithReply({}, aggregates), { failure: "invalidReply" });
 });

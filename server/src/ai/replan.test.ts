@@ -6,7 +6,7 @@ import { LanguageModelError } from "./languageModel.js";
 import { runPrompt } from "./prompt.js";
 import { replanBlocks } from "./replan.js";
 
-function replan(request, languageModel = createFakeLanguageModel()) {
+function runReplan(request, languageModel = createFakeLanguageModel()) {
   const options = { timeoutMs: 60_000, cancelSignal: new AbortController().signal };
   return replanBlocks(prompt => runPrompt(languageModel, prompt, options), {
     title: "Write the report",
@@ -71,7 +71,7 @@ test("any reply to any run is refused as invalid or yields a valid plan", async 
   let acceptedCount = 0;
   await fc.assert(
     fc.asyncProperty(runs, replies, async (run, reply) => {
-      const result = await replan(run, createFixedModel(reply)).catch(error => error);
+      const result = await runReplan(run, createFixedModel(reply)).catch(error => error);
       if (result instanceof LanguageModelError) return assert.equal(result.failure, "invalidReply");
       assertValidPlan(run, result.blocks);
       acceptedCount += 1;
@@ -85,7 +85,7 @@ test("no reply changes the blocks of the run", async () => {
   await fc.assert(
     fc.asyncProperty(runs, replies, async (run, reply) => {
       const blocksBefore = JSON.stringify(run.blocks);
-      await Promise.allSettled([replan(run, createFixedModel(reply))]);
+      await Promise.allSettled([runReplan(run, createFixedModel(reply))]);
       assert.equal(JSON.stringify(run.blocks), blocksBefore);
     }),
     { seed: 1 },
@@ -94,7 +94,7 @@ test("no reply changes the blocks of the run", async () => {
 
 test("the fake model has a valid plan for any run", async () => {
   await fc.assert(
-    fc.asyncProperty(runs, async run => assertValidPlan(run, (await replan(run)).blocks)),
+    fc.asyncProperty(runs, async run => assertValidPlan(run, (await runReplan(run)).blocks)),
     { seed: 1, numRuns: 300 },
   );
 });
@@ -107,38 +107,38 @@ test("minutes that miss the remaining total are scaled to it", async () => {
     ],
   };
   const run = { blocks: buildBlocks(20, ["missed", "pending", "pending"]) };
-  assert.deepEqual((await replan(run, createFixedModel(reply))).blocks, [
+  assert.deepEqual((await runReplan(run, createFixedModel(reply))).blocks, [
     { label: "Draft", minutes: 30 },
     { label: "Review", minutes: 10 },
   ]);
 });
 
 test("a first split has the requested blockCount", async () => {
-  assert.equal((await replan({ blockCount: 12 })).blocks.length, 12);
+  assert.equal((await runReplan({ blockCount: 12 })).blocks.length, 12);
 });
 
 test("a reply that ignores blockCount is invalid", async () => {
   const reply = { blocks: buildBlocks(30, ["pending", "pending"]) };
-  await assert.rejects(replan({ blockCount: 3 }, createFixedModel(reply)), {
+  await assert.rejects(runReplan({ blockCount: 3 }, createFixedModel(reply)), {
     failure: "invalidReply",
   });
 });
 
 test("a first split into one block is invalid", async () => {
   const reply = { blocks: buildBlocks(60, ["pending"]) };
-  await assert.rejects(replan({}, createFixedModel(reply)), { failure: "invalidReply" });
+  await assert.rejects(runReplan({}, createFixedModel(reply)), { failure: "invalidReply" });
 });
 
 test("refuses a blockCount above totalMinutes / 5", async () => {
-  await assert.rejects(replan({ totalMinutes: 19, blockCount: 4 }), { code: "invalid_request" });
+  await assert.rejects(runReplan({ totalMinutes: 19, blockCount: 4 }), { code: "invalid_request" });
 });
 
 test("refuses a run with under 5 minutes left", async () => {
   const blocks = buildBlocks(28, ["done", "missed"]);
-  await assert.rejects(replan({ blocks }), { code: "invalid_request" });
+  await assert.rejects(runReplan({ blocks }), { code: "invalid_request" });
 });
 
 test("refuses a run with 12 finished blocks", async () => {
   const blocks = buildBlocks(5, Array(12).fill("done"));
-  await assert.rejects(replan({ totalMinutes: 120, blocks }), { code: "invalid_request" });
+  await assert.rejects(runReplan({ totalMinutes: 120, blocks }), { code: "invalid_request" });
 });

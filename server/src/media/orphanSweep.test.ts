@@ -15,7 +15,7 @@ after(() => server.stop());
 
 const jpeg = await createJpeg();
 
-function sweep() {
+function runSweep() {
   return deleteOrphanedMedia(server.pool, server.mediaDirectory);
 }
 
@@ -29,7 +29,7 @@ async function createLeftover(...pathSegments) {
 test("deletes the files of an item that was never committed, and keeps stored ones", async () => {
   const { body: item } = await uploadMedia(client, jpeg).expect(201);
   const directory = await createLeftover(client.userId, randomUUID());
-  await sweep();
+  await runSweep();
   assert.equal(existsSync(directory), false);
   await client.api.get(item.mediaPath).expect(200);
 });
@@ -38,7 +38,7 @@ test("deletes the files of a deleted item", async () => {
   const itemId = randomUUID();
   await client.api.delete(`/v1/album-items/${itemId}`).expect(204);
   const directory = await createLeftover(client.userId, itemId);
-  await sweep();
+  await runSweep();
   assert.equal(existsSync(directory), false);
 });
 
@@ -46,19 +46,19 @@ test("deletes a staging directory that is two hours old", async () => {
   const directory = await createLeftover("staging", "upload-old");
   const twoHoursAgo = new Date(Date.now() - 2 * 60 * 60 * 1000);
   await fs.utimes(directory, twoHoursAgo, twoHoursAgo);
-  await sweep();
+  await runSweep();
   assert.equal(existsSync(directory), false);
 });
 
 test("keeps a recent staging directory", async () => {
   const directory = await createLeftover("staging", "upload-recent");
-  await sweep();
+  await runSweep();
   assert.equal(existsSync(directory), true);
 });
 
 test("keeps the files of a user that the database does not know", async () => {
   const directory = await createLeftover(randomUUID(), randomUUID());
-  await sweep();
+  await runSweep();
   assert.equal(existsSync(directory), true);
 });
 
@@ -67,7 +67,7 @@ test("keeps the files of an upload between its rename and its commit", async con
   let sweeping;
   context.mock.method(fs, "rename", async (oldPath, newPath) => {
     await rename(oldPath, newPath);
-    sweeping = sweep();
+    sweeping = runSweep();
     await waitUntil(async () => {
       const { rowCount } = await server.pool.query(
         "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",

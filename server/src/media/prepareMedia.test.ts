@@ -21,14 +21,14 @@ after(() => server.stop());
 const jpeg = await createJpeg();
 const mp4 = await readVideoFixture("with-location.mp4");
 
-async function download(item, fileName = "media") {
+async function downloadFile(item, fileName = "media") {
   const url = `/v1/album-items/${item.id}/${fileName}`;
   return client.api.get(url).responseType("blob").expect(200);
 }
 
 async function uploadAndDownload(file, options) {
   const { body: item } = await uploadMedia(client, file, options).expect(201);
-  const { body: content, type } = await download(item);
+  const { body: content, type } = await downloadFile(item);
   return { item, content, type };
 }
 
@@ -54,7 +54,7 @@ test("a photo and its thumbnail lose their GPS data", async () => {
   assert.ok((await sharp(photo).metadata()).exif);
 
   const { item, content } = await uploadAndDownload(photo);
-  const { body: thumbnail } = await download(item, "thumbnail");
+  const { body: thumbnail } = await downloadFile(item, "thumbnail");
   assert.equal((await sharp(content).metadata()).exif, undefined);
   assert.equal((await sharp(thumbnail).metadata()).exif, undefined);
 });
@@ -79,7 +79,7 @@ test("a thumbnail is a small square", async () => {
     .toBuffer();
   const { body: item } = await uploadMedia(client, photo).expect(201);
 
-  const { body: thumbnail } = await download(item, "thumbnail");
+  const { body: thumbnail } = await downloadFile(item, "thumbnail");
   const { width, height } = await sharp(thumbnail).metadata();
   assert.deepEqual([width, height], [384, 384]);
   assert.ok(thumbnail.length < 50_000, `The thumbnail has ${thumbnail.length} bytes.`);
@@ -120,7 +120,7 @@ for (const [fileName, expectedType, expectedSeconds] of videos) {
 
 test("a video's thumbnail comes from the thumbnail part", async () => {
   const { body: item } = await uploadMedia(client, mp4, { thumbnail: jpeg }).expect(201);
-  assert.equal((await download(item, "thumbnail")).type, "image/jpeg");
+  assert.equal((await downloadFile(item, "thumbnail")).type, "image/jpeg");
 });
 
 test("a video without a thumbnail part has no thumbnail", async () => {

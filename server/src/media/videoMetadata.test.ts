@@ -27,7 +27,7 @@ function buildExtendedBox(type, content) {
 }
 
 /** Returns the resulting bytes, or undefined if the structure is invalid. */
-async function erase(...boxes) {
+async function eraseFromBoxes(...boxes) {
   const filePath = path.join(directory, "video.mp4");
   await fs.writeFile(filePath, Buffer.concat(boxes));
   return (await eraseVideoMetadata(filePath)) ? fs.readFile(filePath) : undefined;
@@ -36,7 +36,7 @@ async function erase(...boxes) {
 test("erases a track's metadata and keeps its header, which holds the rotation", async () => {
   const trackHeader = buildBox("tkhd", "matrix");
   assert.deepEqual(
-    await erase(buildBox("moov", buildBox("trak", trackHeader, buildBox("meta", "gps")))),
+    await eraseFromBoxes(buildBox("moov", buildBox("trak", trackHeader, buildBox("meta", "gps")))),
     buildBox("moov", buildBox("trak", trackHeader, buildBox("free", "\0\0\0"))),
   );
 });
@@ -44,22 +44,22 @@ test("erases a track's metadata and keeps its header, which holds the rotation",
 test("reads and keeps 64-bit box sizes", async () => {
   const samples = buildExtendedBox("mdat", "udta");
   assert.deepEqual(
-    await erase(samples, buildExtendedBox("uuid", "xmp")),
+    await eraseFromBoxes(samples, buildExtendedBox("uuid", "xmp")),
     Buffer.concat([samples, buildExtendedBox("free", "\0\0\0")]),
   );
 });
 
 test("a size of 0 extends a box to the end of the file", async () => {
   const samples = buildBox("mdat", buildBox("udta", "sample data")).fill(0, 0, 4);
-  assert.deepEqual(await erase(samples), samples);
+  assert.deepEqual(await eraseFromBoxes(samples), samples);
 });
 
 test("a box smaller than its header is invalid", async () => {
-  assert.equal(await erase(Buffer.from("\0\0\0\x04moov")), undefined);
+  assert.equal(await eraseFromBoxes(Buffer.from("\0\0\0\x04moov")), undefined);
 });
 
 test("more than 10,000 boxes are invalid", async () => {
-  assert.equal(await erase(...Array(10_001).fill(buildBox("free"))), undefined);
+  assert.equal(await eraseFromBoxes(...Array(10_001).fill(buildBox("free"))), undefined);
 });
 
 test("a corrupted video is stored or refused, and raises no other error", async () => {
