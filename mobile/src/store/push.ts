@@ -7,7 +7,10 @@ import type { StartListening } from "./types";
 const installationTokenValue = defineLocalValue<string | null>("installationToken", null);
 
 function getInstallationToken({ database, device }: Services): string {
-  const token = installationTokenValue.read(database) ?? device.generateId();
+  const storedToken = installationTokenValue.read(database);
+  if (storedToken !== null) return storedToken;
+
+  const token = device.generateId();
   installationTokenValue.write(database, token);
   return token;
 }
