@@ -3,7 +3,7 @@ import { putRows } from "../database/rows";
 import { readSuggestedTaskId } from "../database/suggestedTask";
 import type { Suggestion } from "../domain/insights";
 import { buildTask } from "../domain/tasks";
-import { throwIfAborted } from "../sync/synchronize";
+import { throwIfAborted } from "../sync/throwIfAborted";
 import { dataChanged } from "./events";
 import { requestSync } from "./sync";
 import { ensureTaskStored } from "./tasks";

@@ -4,7 +4,7 @@ import { dequeueSettledEntries, readMediaQueue, readQueuedUploads } from "../dat
 import type { MediaQueueEntry } from "../domain/albumMedia";
 import { createRetryLoop, type RetryLoop } from "../sync/retryLoop";
 import { sendDeletion, sendUpload } from "../sync/sendMediaEntry";
-import { throwIfAborted } from "../sync/synchronize";
+import { throwIfAborted } from "../sync/throwIfAborted";
 import { accountCleared, appLaunched, appStopped, dataChanged } from "./events";
 import { messageChanged } from "./interfaceSlice";
 import { deleteOrphanFiles, evictDeletedImages, writeAndReleaseFiles } from "./mediaFiles";

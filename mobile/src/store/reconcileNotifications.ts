@@ -12,7 +12,7 @@ import type { Services } from "../services";
 import type { GeofenceEvent } from "../services/geofence";
 import type { Notifications } from "../services/notifications";
 import type { PermissionStatus } from "../services/permissions";
-import { throwIfAborted } from "../sync/synchronize";
+import { throwIfAborted } from "../sync/throwIfAborted";
 import { geofenceRefusalChanged, planValidityChanged, reconcileEnded } from "./notificationsSlice";
 import { recordFires } from "./reminderFires";
 import type { RootState } from "./rootReducer";

@@ -7,7 +7,7 @@ import { getMediaFileName, type QueuedDeletion, type QueuedUpload } from "../dom
 import { toInstant } from "../domain/dates";
 import type { Database } from "../services/database";
 import type { Files } from "../services/files";
-import { throwIfAborted } from "./synchronize";
+import { throwIfAborted } from "./throwIfAborted";
 import { uploadMedia } from "./uploadMedia";
 
 // Both senders store the server's answer as a row, from which `dequeueSettledEntries` removes the

@@ -7,6 +7,7 @@ import { type OutboxEntry, readOutbox } from "../database/outbox";
 import { getStoredRow } from "../database/rows";
 import type { Database } from "../services/database";
 import { dropRefusedChange, storeSyncReply, syncCursorValue, type SyncOutcome } from "./syncReply";
+import { throwIfAborted } from "./throwIfAborted";
 
 const MAX_BATCH_SIZE = 500;
 /** The Date header has whole seconds and arrives late, so a smaller difference is noise. */
@@ -18,10 +19,6 @@ export interface SyncContext {
   /** Aborted when the account is cleared, after which nothing may be stored. */
   signal: AbortSignal;
   onStored(outcome: SyncOutcome): void;
-}
-
-export function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error("The operation was aborted");
 }
 
 function readChanges(database: Database, entries: OutboxEntry[]): SyncRequest["changes"] {

@@ -1,7 +1,8 @@
 import { isRefusal } from "../api/errors";
 import { patchMe } from "../api/generated";
 import { defineLocalValue } from "../database/localValue";
-import { type SyncContext, throwIfAborted } from "./synchronize";
+import type { SyncContext } from "./synchronize";
+import { throwIfAborted } from "./throwIfAborted";
 
 /** Compared instead of `User.timezone`, so that two phones in two zones do not take turns. */
 export const reportedTimeZoneValue = defineLocalValue<string | null>("reportedTimeZone", null);
