@@ -62,7 +62,7 @@ export async function startApiServer(runDirectory: string): Promise<RunningServe
   });
   const exit = once(child, "exit");
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     child.kill("SIGKILL");
     await exit;
     await dropDatabase(databaseName);
@@ -71,10 +71,10 @@ export async function startApiServer(runDirectory: string): Promise<RunningServe
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (!(await isReady(url))) {
     if (child.exitCode !== null || Date.now() > deadline) {
-      await stop().catch(() => undefined);
+      await stopServer().catch(() => undefined);
       throw new Error(`The API server did not start:\n${readFileSync(logPath, "utf8")}`);
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  return { url, stop };
+  return { url, stopServer };
 }

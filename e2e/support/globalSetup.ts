@@ -11,7 +11,7 @@ export default async function setUpServers(): Promise<() => Promise<void>> {
   const starts = [startApiServer(runDirectory), startPreviewServer(runDirectory)] as const;
 
   async function stopServers(): Promise<void> {
-    await Promise.allSettled(starts.map(async start => (await start).stop()));
+    await Promise.allSettled(starts.map(async start => (await start).stopServer()));
     await rm(runDirectory, { recursive: true, force: true });
   }
 

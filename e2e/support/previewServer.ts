@@ -26,7 +26,7 @@ export async function startPreviewServer(runDirectory: string): Promise<RunningS
   const port = await listenOnFreePort(server);
   return {
     url: `http://127.0.0.1:${port}`,
-    async stop() {
+    async stopServer() {
       server.close();
       server.closeAllConnections();
     },

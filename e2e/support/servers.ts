@@ -6,7 +6,7 @@ export const REPOSITORY_ROOT = path.resolve(__dirname, "../..");
 
 export interface RunningServer {
   url: string;
-  stop(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 export async function listenOnFreePort(server: Server): Promise<number> {

@@ -21,7 +21,7 @@ export interface Runtime {
   queryClient: QueryClient;
   services: Services;
   store: AppStore;
-  dispose(): void;
+  stopRuntime(): void;
 }
 
 export function createRuntime(services: Services): Runtime {
@@ -56,11 +56,11 @@ export function createRuntime(services: Services): Runtime {
   dispatch(tickClock());
   dispatch(appLaunched());
 
-  function dispose(): void {
+  function stopRuntime(): void {
     clearInterval(tickInterval);
     subscriptions.forEach(unsubscribe => unsubscribe());
     dispatch(appStopped());
   }
 
-  return { api, queryClient, services, store, dispose };
+  return { api, queryClient, services, store, stopRuntime };
 }

@@ -43,7 +43,7 @@ export interface FakeDeviceServices extends Omit<Services, "httpAdapter" | "data
   /** Drops the running app's subscriptions. Notifications and geofences go on without it. */
   terminateApp(): void;
   /** Also clears the delivery timer, which would keep a test process alive. */
-  dispose(): void;
+  disposeFakes(): void;
 }
 
 const DEFAULT_CONFIG: AppConfig = {
@@ -90,7 +90,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeD
     views: fakeNativeViews,
     systemStore: store,
     terminateApp,
-    dispose() {
+    disposeFakes() {
       terminateApp();
       notifications.clearTimer();
     },

@@ -71,7 +71,7 @@ export async function createTestPhone(options: TestPhoneOptions = {}): Promise<T
   let runtime = createRuntime(services);
 
   function terminateApp(): void {
-    runtime.dispose();
+    runtime.stopRuntime();
     fakes.terminateApp();
   }
 
@@ -79,7 +79,7 @@ export async function createTestPhone(options: TestPhoneOptions = {}): Promise<T
     await runtime.store.dispatch(requestSync());
   }
 
-  cleanups.push(terminateApp, fakes.dispose);
+  cleanups.push(terminateApp, fakes.disposeFakes);
 
   return {
     api,
