@@ -98,6 +98,19 @@ test("a swipe reveals Delete without ticking the task", async ({ page, account }
   await expect(getTask(page, "Buy stamps")).not.toBeChecked();
 });
 
+test("a tap closes a swiped row without ticking the task", async ({ page, account }) => {
+  await account.seedRows({ tasks: [{ title: "Buy stamps", dueDate: TODAY, done: false }] });
+  await launchApp(page, { account, time: TIME });
+  await openTab(page, "Plan");
+  await dragElement(getTask(page, "Buy stamps"), { x: -120, y: 0 });
+  await expect(page.getByText("Delete", { exact: true })).toBeVisible();
+  await page.mouse.down();
+  await page.mouse.up();
+
+  await expect(page.getByText("Delete", { exact: true })).toBeHidden();
+  await expect(getTask(page, "Buy stamps")).not.toBeChecked();
+});
+
 test("a row that was swiped back can be ticked", async ({ page, account }) => {
   await account.seedRows({ tasks: [{ title: "Buy stamps", dueDate: TODAY, done: false }] });
   await launchApp(page, { account, time: TIME });

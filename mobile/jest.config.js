@@ -19,11 +19,6 @@ const reactNativeProject = {
   preset: "jest-expo",
   resolver: "react-native-worklets/jest/resolver.js",
   transform: { "\\.riv$": "jest-expo/src/preset/assetFileTransformer.js" },
-  // Metro loads this entry from source. In the compiled copy, some callbacks are not worklets.
-  moduleNameMapper: {
-    "^react-native-gesture-handler/ReanimatedSwipeable$":
-      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
-  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${untranspiledPackages.join("|")}))`,
     "/node_modules/react-native-reanimated/plugin/",

@@ -138,4 +138,6 @@ export const sizes = {
   shortWindow: 640,
 } as const;
 
+export const opacities = { pressed: 0.6, disabled: 0.45 } as const;
+
 export const springConfig = { duration: 250, dampingRatio: 0.85 } as const;

@@ -25,6 +25,10 @@ function getAiMode(): AiMode {
 
 /** Runs the app in this window. A reload stands for a kill and a relaunch. */
 export function startPhone(database: StoredDatabase, files: Files): void {
+  // React Native has these two, and Safari does not.
+  window.requestIdleCallback ??= callback => setTimeout(callback);
+  window.cancelIdleCallback ??= handle => clearTimeout(handle);
+
   const fakes = createStoredFakes();
   failFetchWhileOffline(fakes.connectivity);
 

@@ -18,7 +18,7 @@ interface LevelUp {
 export function useLevelUp(): LevelUp {
   const dispatch = useAppDispatch();
   const { database } = useServices();
-  const { level } = useLevel();
+  const level = useLevel();
   const run = useActiveRun();
   const isInForeground = useAppSelector(state => state.device.isInForeground);
   const [dismissedLevel, setDismissedLevel] = useState(() => celebratedLevelValue.read(database));

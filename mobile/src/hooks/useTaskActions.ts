@@ -10,6 +10,7 @@ import {
   restoreDueDates,
   restoreTask,
   setTaskDone,
+  setTaskDoneDeferred,
   updateTasks,
 } from "../store/tasks";
 import type { AppThunk } from "../store/types";
@@ -18,7 +19,8 @@ import { usePlayRoutine } from "./useRun";
 import { useAppDispatch, useAppSelector } from "./useStore";
 
 export interface TaskActions {
-  toggleTask(task: PlanTask): void;
+  /** Resolves when the screens have been told. Until then the checkbox shows `isDone` itself. */
+  checkTask(task: PlanTask, isDone: boolean): Promise<void>;
   /** For a task from an earlier day, which would otherwise leave the checklist. */
   completeTaskToday(task: PlanTask): void;
   moveTasks(tasks: PlanTask[], dueDate: LocalDate): void;
@@ -49,7 +51,7 @@ export function useTaskActions(): TaskActions {
   }
 
   return {
-    toggleTask: task => dispatch(setTaskDone(task, !task.done)),
+    checkTask: (task, isDone) => dispatch(setTaskDoneDeferred(task, isDone)),
     completeTaskToday(task) {
       if (dispatch(setTaskDone(task, true, { dueDate: today }))) {
         const previousFields = { done: false, doneAt: null, dueDate: task.dueDate };

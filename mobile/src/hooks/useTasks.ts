@@ -3,13 +3,11 @@ import { getRow } from "../database/rows";
 import {
   type Checklist,
   type ChecklistLimits,
-  type DayCounts,
   readChecklist,
   readCurrentItems,
-  readDayCounts,
   readDayItems,
 } from "../database/tasks";
-import { addMonths, type LocalDate } from "../domain/dates";
+import type { LocalDate } from "../domain/dates";
 import type { TaskItem } from "../domain/tasks";
 import { useCalendar } from "./useCalendar";
 import { useLocalQuery } from "./useLocalQuery";
@@ -31,14 +29,6 @@ export function useCurrentItems(): ReturnType<typeof readCurrentItems> {
 export function useDayItems(date: LocalDate): TaskItem[] {
   return useLocalQuery(["dayItems", date], ["tasks", "goals", "routines"], database =>
     readDayItems(database, date),
-  );
-}
-
-/** `month` is the month's first day. */
-export function useDayCounts(month: LocalDate): Record<LocalDate, DayCounts> {
-  const { today } = useCalendar();
-  return useLocalQuery(["dayCounts", month, today], ["tasks", "routines"], database =>
-    readDayCounts(database, month, addMonths(month, 1), today),
   );
 }
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 
+import { useIdleCount } from "../hooks/useIdleCount";
 import { AlbumStack } from "./AlbumStack";
 import { FocusStack } from "./FocusStack";
 import { MeStack } from "./MeStack";
@@ -14,14 +15,20 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   useNotificationNavigation();
+  // After the launch the other tabs mount one by one, so that a first visit only has to show them.
+  const idleCount = useIdleCount(4);
 
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="FocusTab" component={FocusStack} />
-      <Tab.Screen name="PlanTab" component={PlanStack} />
-      <Tab.Screen name="AlbumTab" component={AlbumStack} />
-      <Tab.Screen name="RemindersTab" component={RemindersStack} />
-      <Tab.Screen name="MeTab" component={MeStack} />
+      <Tab.Screen name="PlanTab" component={PlanStack} options={{ lazy: idleCount < 1 }} />
+      <Tab.Screen name="AlbumTab" component={AlbumStack} options={{ lazy: idleCount < 3 }} />
+      <Tab.Screen
+        name="RemindersTab"
+        component={RemindersStack}
+        options={{ lazy: idleCount < 2 }}
+      />
+      <Tab.Screen name="MeTab" component={MeStack} options={{ lazy: idleCount < 4 }} />
     </Tab.Navigator>
   );
 }

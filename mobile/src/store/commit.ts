@@ -1,4 +1,5 @@
 import { type Change, writeChanges } from "../database/changes";
+import type { Collection } from "../database/collections";
 import { readOutbox } from "../database/outbox";
 import type { Database } from "../services/database";
 import { dataChanged } from "./events";
@@ -10,7 +11,7 @@ import type { AppThunk } from "./types";
  * The one way to write. Stores `changes`, their outbox entries and whatever `writeLocalValues`
  * writes in one transaction. On failure it stores nothing, tells the user and returns false.
  */
-export function commitChanges(
+export function storeChanges(
   changes: Change[],
   writeLocalValues?: (database: Database) => void,
 ): AppThunk<boolean> {
@@ -20,16 +21,32 @@ export function commitChanges(
         writeChanges(database, changes, Date.now());
         writeLocalValues?.(database);
       });
+      return true;
     } catch (error) {
       console.warn("SQLite transaction failed", error);
       dispatch(messageChanged("Couldn't save. Check your phone's storage and try again."));
       return false;
     }
+  };
+}
 
-    if (changes.length > 0) {
-      dispatch(outboxLoaded(readOutbox(database)));
-      dispatch(dataChanged([...new Set(changes.map(change => change.collection))]));
-    }
+/** Makes the screens, the notifications and the sync follow rows that `storeChanges` stored. */
+export function publishChanges(collections: Collection[]): AppThunk {
+  return (dispatch, _getState, { services: { database } }) => {
+    dispatch(outboxLoaded(readOutbox(database)));
+    dispatch(dataChanged(collections));
+  };
+}
+
+/** Stores `changes` and publishes them at once. */
+export function commitChanges(
+  changes: Change[],
+  writeLocalValues?: (database: Database) => void,
+): AppThunk<boolean> {
+  return dispatch => {
+    if (!dispatch(storeChanges(changes, writeLocalValues))) return false;
+    const collections = new Set(changes.map(change => change.collection));
+    if (collections.size > 0) dispatch(publishChanges([...collections]));
     return true;
   };
 }

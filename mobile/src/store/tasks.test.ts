@@ -1,7 +1,15 @@
 import { buildTask, storeTasks } from "../../dev/testing/rows";
 import { createSignedInPhone } from "../../dev/testing/testPhone";
+import { readOutbox } from "../database/outbox";
 import { readLifetimeTotals } from "../database/totals";
-import { createTask, deleteTask, restoreTask, setTaskDone, updateTasks } from "./tasks";
+import {
+  createTask,
+  deleteTask,
+  restoreTask,
+  setTaskDone,
+  setTaskDoneDeferred,
+  updateTasks,
+} from "./tasks";
 
 const getCompletionCount = phone => readLifetimeTotals(phone.services.database).completionCount;
 
@@ -50,6 +58,24 @@ test("completing a task twice celebrates once", async () => {
 
   expect(phone.getState().interface.celebrationCount).toBe(1);
   expect(phone.services.haptics.playedHaptics).toEqual(["success"]);
+});
+
+test("a deferred completion is stored and queued before it is published", async () => {
+  const { phone, task } = await createPhoneWithTask();
+  await phone.runSync();
+  void phone.dispatch(setTaskDoneDeferred(task, true));
+
+  expect(phone.listRows("tasks")).toMatchObject([{ done: true }]);
+  expect(readOutbox(phone.services.database)).toMatchObject([{ id: task.id }]);
+  expect(phone.getState().interface.celebrationCount).toBe(0);
+});
+
+test("a deferred completion is published after the next frame", async () => {
+  const { phone, task } = await createPhoneWithTask();
+  void phone.dispatch(setTaskDoneDeferred(task, true));
+  await jest.advanceTimersByTimeAsync(20);
+
+  expect(phone.getState().interface.celebrationCount).toBe(1);
 });
 
 test("un-doing a task lowers the completion count and clears doneAt", async () => {

@@ -3,7 +3,7 @@ import { getRow, getStoredRow } from "../database/rows";
 import { toInstant } from "../domain/dates";
 import { buildTask, type NewTask, type PlanTask } from "../domain/tasks";
 import type { Database } from "../services/database";
-import { commitChanges } from "./commit";
+import { commitChanges, publishChanges, storeChanges } from "./commit";
 import { completionCelebrated } from "./interfaceSlice";
 import type { AppThunk } from "./types";
 
@@ -47,22 +47,51 @@ function getReopenedFields(database: Database, { routineId }: PlanTask): Partial
   return isRoutineDeleted ? { doneAt: null, routineId: null } : { doneAt: null };
 }
 
+/** Returns "unchanged" for a task that is already in that state. */
+function storeTaskDone(
+  task: PlanTask,
+  isDone: boolean,
+  fields: Partial<PlanTask> = {},
+): AppThunk<"stored" | "unchanged" | "failed"> {
+  return (dispatch, _getState, { services: { database, haptics } }) => {
+    const latestTask = readLatestTask(database, task);
+    if (latestTask.done === isDone) return "unchanged";
+    const doneFields = isDone
+      ? { doneAt: toInstant(Date.now()) }
+      : getReopenedFields(database, task);
+    const row = { ...latestTask, ...fields, ...doneFields, done: isDone, skipped: false };
+    if (!dispatch(storeChanges([{ collection: "tasks", row }]))) return "failed";
+    haptics.playHaptic(isDone ? "success" : "selection");
+    return "stored";
+  };
+}
+
+function publishTaskDone(isDone: boolean): AppThunk {
+  return dispatch => {
+    dispatch(publishChanges(["tasks"]));
+    if (isDone) dispatch(completionCelebrated());
+  };
+}
+
 /** Stores `fields` in the same write. Completing a task that is already done changes nothing. */
 export function setTaskDone(
   task: PlanTask,
   isDone: boolean,
-  fields: Partial<PlanTask> = {},
+  fields?: Partial<PlanTask>,
 ): AppThunk<boolean> {
-  return (dispatch, _getState, { services: { database, haptics } }) => {
-    if (readLatestTask(database, task).done === isDone) return true;
-    const doneFields = isDone
-      ? { doneAt: toInstant(Date.now()) }
-      : getReopenedFields(database, task);
-    const allFields = { ...fields, ...doneFields, done: isDone, skipped: false };
-    if (!dispatch(updateTasks([task], allFields))) return false;
-    haptics.playHaptic(isDone ? "success" : "selection");
-    if (isDone) dispatch(completionCelebrated());
-    return true;
+  return dispatch => {
+    const result = dispatch(storeTaskDone(task, isDone, fields));
+    if (result === "stored") dispatch(publishTaskDone(isDone));
+    return result !== "failed";
+  };
+}
+
+/** Stores at once but publishes after the next frame, which then draws only the checkbox. */
+export function setTaskDoneDeferred(task: PlanTask, isDone: boolean): AppThunk<Promise<void>> {
+  return async dispatch => {
+    if (dispatch(storeTaskDone(task, isDone)) !== "stored") return;
+    await new Promise<void>(resolve => requestAnimationFrame(() => setTimeout(resolve)));
+    dispatch(publishTaskDone(isDone));
   };
 }
 

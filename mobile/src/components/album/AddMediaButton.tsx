@@ -6,8 +6,8 @@ import { useTaskEntryCount } from "../../hooks/useAlbum";
 import { radius, sizes } from "../../theme";
 import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
+import { CellPressable } from "../common/CellPressable";
 import { Icon } from "../common/Icon";
-import { SpringPressable } from "../common/SpringPressable";
 import { type MediaTask, useAddMediaFlow } from "./AddMediaContext";
 
 interface AddMediaButtonProps extends MediaTask {
@@ -40,7 +40,7 @@ export function AddMediaButton({ variant = "link", ...task }: AddMediaButtonProp
     );
   }
   return (
-    <SpringPressable
+    <CellPressable
       aria-label={accessibilityLabel}
       aria-busy={isImporting}
       onPress={() => flow.start(task)}
@@ -68,7 +68,7 @@ export function AddMediaButton({ variant = "link", ...task }: AddMediaButtonProp
           </AppText>
         </View>
       )}
-    </SpringPressable>
+    </CellPressable>
   );
 }
 

@@ -6,8 +6,8 @@ import { formatDate } from "../../domain/format";
 import { useUploadProgress } from "../../hooks/useAlbum";
 import { useCalendar } from "../../hooks/useCalendar";
 import { radius, spacing } from "../../theme";
+import { CellPressable } from "../common/CellPressable";
 import { ProgressBar } from "../common/ProgressBar";
-import { SpringPressable } from "../common/SpringPressable";
 import { KIND_LABELS } from "./mediaTexts";
 import { Thumbnail } from "./Thumbnail";
 import { TileBadge, type TileBadgeProps } from "./TileBadge";
@@ -40,7 +40,7 @@ export const EntryTile = memo(function EntryTile({ entry, onOpen }: EntryTilePro
   ];
 
   return (
-    <SpringPressable
+    <CellPressable
       aria-label={nameParts.filter(Boolean).join(", ")}
       onPress={() => onOpen(entry)}
       style={styles.tile}>
@@ -52,7 +52,7 @@ export const EntryTile = memo(function EntryTile({ entry, onOpen }: EntryTilePro
           <ProgressBar label="Upload" progress={progress} trackColor="surface" style={styles.bar} />
         )}
       </View>
-    </SpringPressable>
+    </CellPressable>
   );
 });
 

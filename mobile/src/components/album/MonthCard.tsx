@@ -6,9 +6,9 @@ import { type AlbumMonth, formatEntryCount } from "../../domain/album";
 import { formatDate, formatDuration } from "../../domain/format";
 import { radius, sizes, spacing } from "../../theme";
 import { AppText } from "../common/AppText";
+import { CellPressable } from "../common/CellPressable";
 import { Icon } from "../common/Icon";
 import { ProgressBar } from "../common/ProgressBar";
-import { SpringPressable } from "../common/SpringPressable";
 import { Thumbnail } from "./Thumbnail";
 import { TileBadge } from "./TileBadge";
 
@@ -46,17 +46,17 @@ export function MonthCard({
 
   if (isCollapsed) {
     return (
-      <SpringPressable
+      <CellPressable
         {...buttonProps}
         style={[styles.card, styles.collapsedCard, { backgroundColor: colors.surfaceMuted }]}>
         <AppText variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.5}>
           {shortName}
         </AppText>
-      </SpringPressable>
+      </CellPressable>
     );
   }
   return (
-    <SpringPressable {...buttonProps} style={[styles.card, { backgroundColor: colors.surface }]}>
+    <CellPressable {...buttonProps} style={[styles.card, { backgroundColor: colors.surface }]}>
       <View
         style={[
           styles.cover,
@@ -90,7 +90,7 @@ export function MonthCard({
           style={styles.bar}
         />
       </View>
-    </SpringPressable>
+    </CellPressable>
   );
 }
 

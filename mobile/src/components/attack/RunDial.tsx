@@ -32,7 +32,7 @@ const LARGE_FONT_SCALE = 1.5;
 
 /** What to do now, the time left for it, and how much of the run follows. */
 export function RunDial({ run, isCompact = false }: RunDialProps): ReactNode {
-  const { level } = useLevel();
+  const level = useLevel();
   const calendar = useCalendar();
   const { height, fontScale } = useWindowDimensions();
   const size = Math.round(

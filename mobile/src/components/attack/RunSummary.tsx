@@ -54,7 +54,7 @@ function TaskCard({ taskId }: { taskId: string | null }): ReactNode {
 }
 
 export function RunSummary({ run }: { run: Run }): ReactNode {
-  const { level } = useLevel();
+  const level = useLevel();
   const celebrationCount = useAppSelector(state => state.interface.celebrationCount);
   const doneCount = run.blocks.filter(block => block.state === "done").length;
   const elapsedMinutes = Math.round(getRunElapsedMs(run, run.countdown.changedAt) / MINUTE_MS);

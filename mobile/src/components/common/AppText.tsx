@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { useTheme } from "../../contexts/ThemeContext";
 import { maxFontScales, typography, type ColorName, type TextVariant } from "../../theme";
@@ -23,12 +23,9 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={maxFontScales[variant]}
       {...textProps}
-      style={[
-        typography[variant],
-        { color: colors[color] },
-        isCentered && { textAlign: "center" },
-        style,
-      ]}
+      style={[styles[variant], isCentered && styles.centered, { color: colors[color] }, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...typography, centered: { textAlign: "center" } });

@@ -1,5 +1,5 @@
 import { Ionicons, type IoniconsIconName } from "@react-native-vector-icons/ionicons";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { useTheme } from "../../contexts/ThemeContext";
 import type { ColorName } from "../../theme";
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** Always decorative: the control that holds it supplies the accessible name. */
-export function Icon({ name, size = 22, color = "text" }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 22, color = "text" }: IconProps): ReactNode {
   const { colors } = useTheme();
   // The glyph is empty until the icon font has loaded, so its width is reserved.
   return (
@@ -25,4 +25,4 @@ export function Icon({ name, size = 22, color = "text" }: IconProps): ReactNode 
       style={{ minWidth: size }}
     />
   );
-}
+});

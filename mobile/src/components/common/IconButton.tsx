@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../contexts/ThemeContext";
 import { radius, sizes } from "../../theme";
 import { buttonVariants, type ButtonVariant } from "./Button";
+import { CellPressable } from "./CellPressable";
 import { Icon, type IconName } from "./Icon";
 import { SpringPressable } from "./SpringPressable";
 
@@ -13,7 +14,7 @@ interface IconButtonProps {
   label: string;
   onPress(): void;
   variant?: ButtonVariant;
-  /** Draws a 40 dp circle. The touch target stays 48 dp. */
+  /** For rows: draws a 40 dp circle. The touch target stays 48 dp. */
   isCompact?: boolean;
   isDisabled?: boolean;
 }
@@ -28,17 +29,20 @@ export function IconButton({
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   const { container, content } = buttonVariants[variant];
+  const pressableProps = { "aria-label": label, disabled: isDisabled, onPress: () => onPress() };
+  const circle = (
+    <View style={[styles.circle, { backgroundColor: colors[container] }]}>
+      <Icon name={icon} size={isCompact ? 18 : 20} color={content} />
+    </View>
+  );
 
-  return (
-    <SpringPressable
-      aria-label={label}
-      disabled={isDisabled}
-      pressedScale={0.9}
-      onPress={() => onPress()}
-      style={[styles.target, isCompact && styles.compactTarget]}>
-      <View style={[styles.circle, { backgroundColor: colors[container] }]}>
-        <Icon name={icon} size={isCompact ? 18 : 20} color={content} />
-      </View>
+  return isCompact ? (
+    <CellPressable {...pressableProps} style={[styles.target, styles.compactTarget]}>
+      {circle}
+    </CellPressable>
+  ) : (
+    <SpringPressable {...pressableProps} pressedScale={0.9} style={styles.target}>
+      {circle}
     </SpringPressable>
   );
 }

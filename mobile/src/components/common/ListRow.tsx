@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing, type ColorName } from "../../theme";
 import { AppText } from "./AppText";
+import { CellPressable } from "./CellPressable";
 import { Icon, type IconName } from "./Icon";
-import { SpringPressable } from "./SpringPressable";
 
 interface ListRowProps {
   title: string;
@@ -76,13 +76,12 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <SpringPressable
+        <CellPressable
           aria-label={accessibilityLabel}
-          pressedScale={0.985}
           onPress={() => onPress()}
           style={styles.content}>
           {content}
-        </SpringPressable>
+        </CellPressable>
       ) : (
         <View accessible style={styles.content}>
           {content}

@@ -16,7 +16,7 @@ interface LoadingStateProps {
 /** For a call that takes seconds. Local reads need no loading state. */
 export function LoadingState({ title, message, onCancel }: LoadingStateProps): ReactNode {
   const { colors } = useTheme();
-  const { level } = useLevel();
+  const level = useLevel();
 
   return (
     <EmptyState

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../contexts/ThemeContext";
@@ -14,8 +14,8 @@ import { useCalendar } from "../../hooks/useCalendar";
 import { radius, sizes, spacing, type ColorName } from "../../theme";
 import { AppText } from "./AppText";
 import { buttonVariants } from "./Button";
+import { CellPressable } from "./CellPressable";
 import { PeriodSwitcher } from "./PeriodSwitcher";
-import { SpringPressable } from "./SpringPressable";
 import { getWeekdayName } from "./weekdayNames";
 
 export interface DayMarks {
@@ -33,7 +33,7 @@ interface MonthCalendarProps {
   onSelect(date: LocalDate): void;
   /** Earlier days are disabled. */
   minDate?: LocalDate;
-  getDayMarks?(date: LocalDate): DayMarks | undefined;
+  marksByDate?: Record<LocalDate, DayMarks>;
 }
 
 interface DayCellProps {
@@ -41,12 +41,18 @@ interface DayCellProps {
   marks: DayMarks | undefined;
   isSelected: boolean;
   isDisabled: boolean;
-  onPress(): void;
+  onSelect(date: LocalDate): void;
 }
 
 const UNMARKED_DAY = { container: "transparent", content: "text" } as const;
 
-function DayCell({ date, marks, isSelected, isDisabled, onPress }: DayCellProps): ReactNode {
+const DayCell = memo(function DayCell({
+  date,
+  marks,
+  isSelected,
+  isDisabled,
+  onSelect,
+}: DayCellProps): ReactNode {
   const { colors } = useTheme();
   const isToday = useCalendar().today === date;
   const unselectedColors = isToday ? buttonVariants.tonal : UNMARKED_DAY;
@@ -54,17 +60,16 @@ function DayCell({ date, marks, isSelected, isDisabled, onPress }: DayCellProps)
   const nameParts = [formatDate(date, "dddd D MMMM"), isToday && "today", marks?.description];
 
   return (
-    <SpringPressable
+    <CellPressable
       role="radio"
       aria-label={nameParts.filter(Boolean).join(", ")}
       aria-checked={isSelected}
       disabled={isDisabled}
-      pressedScale={0.9}
-      onPress={onPress}
+      onPress={() => onSelect(date)}
       style={[styles.column, styles.day]}>
       <View style={[styles.circle, { backgroundColor: colors[container] }]}>
         <AppText variant="rowTitle" color={content} maxFontSizeMultiplier={1.3}>
-          {formatDate(date, "D")}
+          {Number(date.slice(-2))}
         </AppText>
       </View>
       <View style={styles.dots}>
@@ -72,9 +77,9 @@ function DayCell({ date, marks, isSelected, isDisabled, onPress }: DayCellProps)
           <View key={index} style={[styles.dot, { backgroundColor: colors[color] }]} />
         ))}
       </View>
-    </SpringPressable>
+    </CellPressable>
   );
-}
+});
 
 export function MonthCalendar({
   month,
@@ -82,7 +87,7 @@ export function MonthCalendar({
   selectedDate,
   onSelect,
   minDate,
-  getDayMarks,
+  marksByDate,
 }: MonthCalendarProps): ReactNode {
   const leadingCellCount = WEEKDAYS_FROM_MONDAY.indexOf(getWeekday(month));
 
@@ -116,10 +121,10 @@ export function MonthCalendar({
             // Another month reuses the mounted cells.
             key={index}
             date={date}
-            marks={getDayMarks?.(date)}
+            marks={marksByDate?.[date]}
             isSelected={date === selectedDate}
             isDisabled={minDate !== undefined && date < minDate}
-            onPress={() => onSelect(date)}
+            onSelect={onSelect}
           />
         ))}
       </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../theme";
@@ -12,7 +12,7 @@ interface SectionHeaderProps {
   trailing?: ReactNode;
 }
 
-export function SectionHeader({
+export const SectionHeader = memo(function SectionHeader({
   title,
   detail,
   variant = "heading",
@@ -33,7 +33,7 @@ export function SectionHeader({
       {trailing}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingTop: spacing.xs },

@@ -6,7 +6,7 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { radius, sizes, spacing, springConfig } from "../../theme";
 import { AppText } from "./AppText";
-import { SpringPressable } from "./SpringPressable";
+import { CellPressable } from "./CellPressable";
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
@@ -51,7 +51,7 @@ export function SegmentedControl<Value extends string>({
         />
       </View>
       {options.map(option => (
-        <SpringPressable
+        <CellPressable
           key={option.value}
           role="radio"
           aria-label={option.label}
@@ -65,7 +65,7 @@ export function SegmentedControl<Value extends string>({
             maxFontSizeMultiplier={1.4}>
             {option.label}
           </AppText>
-        </SpringPressable>
+        </CellPressable>
       ))}
     </View>
   );

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode } from "react";
+import { useContext, type ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -7,7 +7,8 @@ import Animated, {
   withSpring,
 } from "react-native-reanimated";
 
-import { springConfig } from "../../theme";
+import { opacities, springConfig } from "../../theme";
+import { PressSuppressionContext } from "./CellPressable";
 
 interface SpringPressableProps extends Omit<
   PressableProps,
@@ -18,12 +19,9 @@ interface SpringPressableProps extends Omit<
   children?: ReactNode;
 }
 
-/** True around content that is being swiped, where the end of the swipe must not count as a press. */
-export const PressSuppressionContext = createContext(false);
-
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-/** The base of every tappable component. It dims while pressed, and shrinks if motion is allowed. */
+/** The base of buttons, chips and cards. It dims while pressed, and shrinks if motion is allowed. */
 export function SpringPressable({
   pressedScale = 0.97,
   role = "button",
@@ -32,7 +30,7 @@ export function SpringPressable({
 }: SpringPressableProps): ReactNode {
   const isPressSuppressed = useContext(PressSuppressionContext);
   const scaleRange = useReducedMotion() ? 0 : 1 - pressedScale;
-  const restingOpacity = pressableProps.disabled ? 0.45 : 1;
+  const restingOpacity = pressableProps.disabled ? opacities.disabled : 1;
   const pressProgress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: restingOpacity - 0.25 * pressProgress.get(),

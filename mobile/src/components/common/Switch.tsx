@@ -10,7 +10,7 @@ import Animated, {
 import { useServices } from "../../contexts/ServicesContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { radius, sizes, springConfig } from "../../theme";
-import { SpringPressable } from "./SpringPressable";
+import { CellPressable } from "./CellPressable";
 
 interface SwitchProps {
   /** The accessible name. */
@@ -39,7 +39,7 @@ export function Switch({ label, isOn, onChange, isDisabled = false }: SwitchProp
   }
 
   return (
-    <SpringPressable
+    <CellPressable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
@@ -55,7 +55,7 @@ export function Switch({ label, isOn, onChange, isDisabled = false }: SwitchProp
           ]}
         />
       </Animated.View>
-    </SpringPressable>
+    </CellPressable>
   );
 }
 

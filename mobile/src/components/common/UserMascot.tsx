@@ -11,6 +11,6 @@ interface UserMascotProps {
 
 /** A still picture of Pip at the user's level. */
 export function UserMascot({ mood = "idle", size = 104 }: UserMascotProps): ReactNode {
-  const { level } = useLevel();
+  const level = useLevel();
   return <MascotImage level={level} mood={mood} size={size} />;
 }

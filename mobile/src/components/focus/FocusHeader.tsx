@@ -15,7 +15,7 @@ interface FocusHeaderProps {
 const MIN_WIDTH_FOR_LEVEL_ICON = 350;
 
 export function FocusHeader({ onOpenAlbum, onOpenStats }: FocusHeaderProps): ReactNode {
-  const { level } = useLevel();
+  const level = useLevel();
   const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_LEVEL_ICON;
 
   return (

@@ -13,7 +13,7 @@ interface SessionTaskRowProps {
 
 /** Offers to tick the task of the session that has just ended. */
 export function SessionTaskRow({ task, trailing }: SessionTaskRowProps): ReactNode {
-  const { toggleTask } = useTaskActions();
+  const { checkTask } = useTaskActions();
 
   return (
     <View style={styles.row}>
@@ -21,7 +21,7 @@ export function SessionTaskRow({ task, trailing }: SessionTaskRowProps): ReactNo
         task={task}
         caption="Finished? Tick it off."
         titleLineCount={2}
-        onPress={() => toggleTask(task)}
+        onChange={isDone => checkTask(task, isDone)}
       />
       {trailing}
     </View>

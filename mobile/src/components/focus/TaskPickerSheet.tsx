@@ -10,9 +10,9 @@ import { createTask, ensureTaskStored } from "../../store/tasks";
 import { sizes, spacing } from "../../theme";
 import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
+import { CellPressable } from "../common/CellPressable";
 import { Icon } from "../common/Icon";
 import { Sheet } from "../common/Sheet";
-import { SpringPressable } from "../common/SpringPressable";
 import { formatTaskCaption } from "../plan/taskCaption";
 import { TitleSheet } from "../plan/TitleSheet";
 
@@ -25,12 +25,11 @@ interface TaskOptionProps {
 
 function TaskOption({ title, caption, isSelected, onPress }: TaskOptionProps): ReactNode {
   return (
-    <SpringPressable
+    <CellPressable
       role="radio"
       aria-label={title}
       aria-checked={isSelected}
       accessibilityHint={caption}
-      pressedScale={0.985}
       onPress={onPress}
       style={styles.option}>
       <Icon
@@ -46,7 +45,7 @@ function TaskOption({ title, caption, isSelected, onPress }: TaskOptionProps): R
           </AppText>
         )}
       </View>
-    </SpringPressable>
+    </CellPressable>
   );
 }
 

@@ -34,7 +34,7 @@ export const TimerDial = memo(function TimerDial({
   timer,
   nextSessionMinutes,
 }: TimerDialProps): ReactNode {
-  const { level } = useLevel();
+  const level = useLevel();
   const celebrationCount = useAppSelector(state => state.interface.celebrationCount);
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();

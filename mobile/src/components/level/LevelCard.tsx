@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { useLevel } from "../../hooks/useLevel";
+import { useLevelProgress } from "../../hooks/useLevel";
 import { useAppSelector } from "../../hooks/useStore";
 import { spacing } from "../../theme";
 import { AppText } from "../common/AppText";
@@ -12,7 +12,7 @@ import { Mascot } from "../mascot/Mascot";
 const NARROW_WIDTH = 360;
 
 export function LevelCard(): ReactNode {
-  const { level, completionCount, completionsToNextLevel, fraction } = useLevel();
+  const { level, completionCount, completionsToNextLevel, fraction } = useLevelProgress();
   const celebrationCount = useAppSelector(state => state.interface.celebrationCount);
   const mascotSize = useWindowDimensions().width < NARROW_WIDTH ? 80 : 104;
 

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useServices } from "../../contexts/ServicesContext";
 import { useTheme } from "../../contexts/ThemeContext";
-import { useLevel } from "../../hooks/useLevel";
+import { useLevelProgress } from "../../hooks/useLevel";
 import { useLevelUp } from "../../hooks/useLevelUp";
 import { sizes, spacing } from "../../theme";
 import { useAddMediaFlow } from "../album/AddMediaContext";
@@ -31,7 +31,7 @@ export function LevelUpDialog(): ReactNode {
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
-  const { level, completionCount } = useLevel();
+  const { level, completionCount } = useLevelProgress();
   const { isDue, markShown, dismiss } = useLevelUp();
   const isAddingMedia = useAddMediaFlow().isActive;
   const { isPresented, progress } = useModalTransition(isDue && !isAddingMedia, undefined, true);

@@ -4,7 +4,7 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { useServices } from "../../contexts/ServicesContext";
 import { clampMascotLevel } from "../../services/mascotStateMachine";
-import type { MascotMood } from "../../services/nativeViews";
+import type { MascotAnimationProps, MascotMood } from "../../services/nativeViews";
 import { MascotImage } from "./MascotImage";
 import { useIsCelebrating } from "./useIsCelebrating";
 import { useIsOnScreen } from "./useIsOnScreen";
@@ -20,6 +20,12 @@ interface MascotProps {
 
 type AnimationStatus = "loading" | "ready" | "failed";
 
+/** A component of its own, so that a change of screen renders nothing but the animation. */
+function OnScreenAnimation(props: Omit<MascotAnimationProps, "isPlaying">): ReactElement {
+  const { MascotAnimation } = useServices().views;
+  return <MascotAnimation {...props} isPlaying={useIsOnScreen()} />;
+}
+
 /** Pip, animated. A still image shows while the animation loads, if it fails, and under Reduce Motion. */
 export function Mascot({
   level,
@@ -28,10 +34,8 @@ export function Mascot({
   celebrationCount = 0,
   celebratesOnMount = false,
 }: MascotProps): ReactElement {
-  const { MascotAnimation } = useServices().views;
   const [status, setStatus] = useState<AnimationStatus>("loading");
   const isMotionReduced = useReducedMotion();
-  const isOnScreen = useIsOnScreen();
   const isCelebrating = useIsCelebrating(celebrationCount, celebratesOnMount);
 
   const isAnimated = !isMotionReduced && status !== "failed";
@@ -52,12 +56,11 @@ export function Mascot({
       )}
       {isAnimated && (
         <View style={StyleSheet.absoluteFill}>
-          <MascotAnimation
+          <OnScreenAnimation
             level={level}
             mood={mood}
             size={size}
             celebrationCount={celebrationCount + mountCelebrationCount}
-            isPlaying={isOnScreen}
             onReady={() => setStatus("ready")}
             onError={() => setStatus("failed")}
           />

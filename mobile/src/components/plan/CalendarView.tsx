@@ -1,23 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import type { DayCounts } from "../../database/tasks";
 import { addMonths, getMonthStart, type LocalDate } from "../../domain/dates";
-import { formatCount, formatDate } from "../../domain/format";
+import { formatDate } from "../../domain/format";
 import { useCalendar } from "../../hooks/useCalendar";
-import { useDayCounts, useDayItems } from "../../hooks/useTasks";
-import { spacing, springConfig, type ColorName } from "../../theme";
+import { useDayItems } from "../../hooks/useTasks";
+import { spacing, springConfig } from "../../theme";
 import { Card } from "../common/Card";
 import { Chip } from "../common/Chip";
-import { MonthCalendar, type DayMarks } from "../common/MonthCalendar";
+import { MonthCalendar } from "../common/MonthCalendar";
 import { RowGroup } from "../common/RowGroup";
 import { SectionHeader } from "../common/SectionHeader";
 import { AddRow } from "./AddRow";
 import { TaskList } from "./TaskList";
+import { useDayMarks } from "./useDayMarks";
 
 interface CalendarViewProps {
   selectedDate: LocalDate;
@@ -27,32 +27,26 @@ interface CalendarViewProps {
 const SWIPE_DISTANCE = 50;
 const SWIPE_ACTIVATION_DISTANCE = 16;
 
-function toDayMarks({ goalCount, openCount, closedCount }: DayCounts): DayMarks {
-  return {
-    dotColors: [
-      ...Array<ColorName>(goalCount).fill("insight"),
-      ...Array<ColorName>(openCount).fill("accent"),
-      ...Array<ColorName>(closedCount).fill("textSecondary"),
-    ],
-    description: formatCount(goalCount + openCount + closedCount, "task"),
-  };
-}
-
-export function CalendarView({ selectedDate, onSelect }: CalendarViewProps): ReactNode {
+export const CalendarView = memo(function CalendarView({
+  selectedDate,
+  onSelect,
+}: CalendarViewProps): ReactNode {
   const navigation = useNavigation();
   const { today } = useCalendar();
-  const [month, setMonth] = useState(getMonthStart(selectedDate));
-  const countsByDate = useDayCounts(month);
+  // Null follows the selected day, also when that changes at midnight.
+  const [chosenMonth, setChosenMonth] = useState<LocalDate | null>(null);
+  const month = chosenMonth ?? getMonthStart(selectedDate);
+  const marksByDate = useDayMarks(month);
   const items = useDayItems(selectedDate);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: dragOffset.get() }] }));
 
   function shiftMonth(offset: number): void {
-    setMonth(addMonths(month, offset));
+    setChosenMonth(addMonths(month, offset));
   }
 
   function showToday(): void {
-    setMonth(getMonthStart(today));
+    setChosenMonth(null);
     onSelect(today);
   }
 
@@ -75,10 +69,10 @@ export function CalendarView({ selectedDate, onSelect }: CalendarViewProps): Rea
           <Animated.View style={dragStyle}>
             <MonthCalendar
               month={month}
-              onMonthChange={setMonth}
+              onMonthChange={setChosenMonth}
               selectedDate={selectedDate}
               onSelect={onSelect}
-              getDayMarks={date => countsByDate[date] && toDayMarks(countsByDate[date])}
+              marksByDate={marksByDate}
             />
           </Animated.View>
         </GestureDetector>
@@ -110,7 +104,7 @@ export function CalendarView({ selectedDate, onSelect }: CalendarViewProps): Rea
   );
 
   return <TaskList sections={[{ key: "day", header, items, footer }]} />;
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, paddingBottom: spacing.sm, overflow: "hidden" },

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { getWeekStart, type LocalDate } from "../../domain/dates";
@@ -33,7 +33,7 @@ function groupByDate(items: TaskItem[], today: LocalDate): TaskSection[] {
   }));
 }
 
-export function ChecklistView(): ReactNode {
+export const ChecklistView = memo(function ChecklistView(): ReactNode {
   const navigation = useNavigation();
   const { moveTasks } = useTaskActions();
   const { today } = useCalendar();
@@ -130,7 +130,7 @@ export function ChecklistView(): ReactNode {
   }
 
   return <TaskList sections={sections} onEndReached={loadUpcomingPage} />;
-}
+});
 
 const styles = StyleSheet.create({
   firstUse: { flexGrow: 1, paddingBottom: FAB_CLEARANCE - spacing.xxl },

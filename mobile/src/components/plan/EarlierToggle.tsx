@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native";
 import { MAX_EARLIER_COUNT } from "../../database/tasks";
 import { sizes, spacing } from "../../theme";
 import { AppText } from "../common/AppText";
+import { CellPressable } from "../common/CellPressable";
 import { Icon } from "../common/Icon";
-import { SpringPressable } from "../common/SpringPressable";
 
 interface EarlierToggleProps {
   count: number;
@@ -17,7 +17,7 @@ export function EarlierToggle({ count, isExpanded, onPress }: EarlierToggleProps
   const countText = count < MAX_EARLIER_COUNT ? String(count) : `${MAX_EARLIER_COUNT - 1}+`;
 
   return (
-    <SpringPressable aria-expanded={isExpanded} onPress={onPress} style={styles.toggle}>
+    <CellPressable aria-expanded={isExpanded} onPress={onPress} style={styles.toggle}>
       <Icon
         name={isExpanded ? "chevron-down" : "chevron-forward"}
         size={16}
@@ -26,7 +26,7 @@ export function EarlierToggle({ count, isExpanded, onPress }: EarlierToggleProps
       <AppText variant="caption" color="textSecondary" style={styles.label}>
         {`${countText} from earlier days`}
       </AppText>
-    </SpringPressable>
+    </CellPressable>
   );
 }
 

@@ -1,12 +1,12 @@
-import type { ReactNode } from "react";
+import { startTransition, useOptimistic, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { PlanTask } from "../../domain/tasks";
 import { sizes, spacing, type ColorName } from "../../theme";
 import { AddMediaButton } from "../album/AddMediaButton";
 import { AppText } from "../common/AppText";
+import { CellPressable } from "../common/CellPressable";
 import { CheckCircle } from "../common/CheckCircle";
-import { SpringPressable } from "../common/SpringPressable";
 
 interface TaskCheckboxProps {
   task: PlanTask;
@@ -16,7 +16,8 @@ interface TaskCheckboxProps {
   titleLineCount?: number;
   /** A control under the caption. A done task shows "Add photo/video" there. */
   action?: ReactNode;
-  onPress(): void;
+  /** The checkbox shows `isDone` until this has ended, and then follows `task` again. */
+  onChange(isDone: boolean): Promise<void> | void;
   onLongPress?(): void;
 }
 
@@ -29,31 +30,38 @@ export function TaskCheckbox({
   captionColor = "textSecondary",
   titleLineCount,
   action,
-  onPress,
+  onChange,
   onLongPress,
 }: TaskCheckboxProps): ReactNode {
-  const shownCaption = task.done ? "" : caption;
+  const [isDone, showIsDone] = useOptimistic(task.done);
+  const shownCaption = isDone ? "" : caption;
+
+  function toggleDone(): void {
+    startTransition(async () => {
+      showIsDone(!isDone);
+      await onChange(!isDone);
+    });
+  }
 
   return (
     <View style={styles.container}>
-      <SpringPressable
+      <CellPressable
         role="checkbox"
         aria-label={task.title}
-        aria-checked={task.done}
+        aria-checked={isDone}
         accessibilityHint={shownCaption}
-        pressedScale={0.985}
-        onPress={onPress}
+        onPress={toggleDone}
         onLongPress={onLongPress}
-        style={[styles.checkbox, task.done && styles.doneCheckbox]}>
-        <View style={task.done && styles.doneCircle}>
-          <CheckCircle isChecked={task.done} />
+        style={[styles.checkbox, isDone && styles.doneCheckbox]}>
+        <View style={isDone && styles.doneCircle}>
+          <CheckCircle isChecked={isDone} />
         </View>
         <View style={styles.texts}>
           <AppText
             variant="rowTitle"
-            color={task.done || task.skipped ? "textSecondary" : "text"}
+            color={isDone || task.skipped ? "textSecondary" : "text"}
             numberOfLines={titleLineCount}
-            style={task.done && styles.doneTitle}>
+            style={isDone && styles.doneTitle}>
             {task.title}
           </AppText>
           {!!shownCaption && (
@@ -62,8 +70,8 @@ export function TaskCheckbox({
             </AppText>
           )}
         </View>
-      </SpringPressable>
-      {task.done ? (
+      </CellPressable>
+      {isDone ? (
         <View style={styles.mediaButton}>
           <AddMediaButton taskId={task.id} taskTitle={task.title} />
         </View>

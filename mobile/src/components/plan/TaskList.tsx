@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
@@ -8,7 +8,7 @@ import type { TaskItem } from "../../domain/tasks";
 import { radius, sizes, spacing } from "../../theme";
 import { FAB_CLEARANCE } from "../common/Fab";
 import type { TaskRowVariant } from "./taskCaption";
-import { TaskRow } from "./TaskRow";
+import { TaskRow, type TaskRowProps } from "./TaskRow";
 import { useTaskMenu } from "./useTaskMenu";
 
 /** A card of task rows, with anything above and under it. */
@@ -25,28 +25,50 @@ interface TaskListProps {
   onEndReached?(): void;
 }
 
+interface TaskCellProps extends TaskRowProps {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
 type Entry = { key: string } & (
-  | { type: "node"; node: ReactNode }
-  | { type: "task"; item: TaskItem; variant: TaskRowVariant; isFirst: boolean; isLast: boolean }
+  { type: "node"; node: ReactNode } | { type: "task"; cell: Omit<TaskCellProps, "onOpenMenu"> }
 );
 
 function listEntries({ key, header, items, variant = "day", footer }: TaskSection): Entry[] {
   const entries: Entry[] = items.map((item, index) => ({
     type: "task",
     key: item.task.id,
-    item,
-    variant,
-    isFirst: index === 0,
-    isLast: index === items.length - 1,
+    cell: { item, variant, isFirst: index === 0, isLast: index === items.length - 1 },
   }));
   if (header) entries.unshift({ type: "node", key: `${key}-header`, node: header });
   if (footer) entries.push({ type: "node", key: `${key}-footer`, node: footer });
   return entries;
 }
 
+const TaskCell = memo(function TaskCell({
+  isFirst,
+  isLast,
+  ...rowProps
+}: TaskCellProps): ReactNode {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      style={[
+        styles.task,
+        { backgroundColor: colors.surface },
+        isFirst && styles.firstTask,
+        isLast && styles.lastTask,
+      ]}>
+      {!isFirst && <Divider bold style={styles.divider} />}
+      {/* The key keeps a recycled cell from animating to the next task's state. */}
+      <TaskRow key={rowProps.item.task.id} {...rowProps} />
+    </View>
+  );
+});
+
 /** Scrolls itself, so its `Screen` must not. */
 export function TaskList({ sections, onEndReached }: TaskListProps): ReactNode {
-  const { colors } = useTheme();
   const { taskMenu, openTaskMenu } = useTaskMenu();
 
   function renderEntry(entry: Entry): ReactElement {
@@ -56,24 +78,7 @@ export function TaskList({ sections, onEndReached }: TaskListProps): ReactNode {
           {entry.node}
         </View>
       );
-    return (
-      <View
-        style={[
-          styles.task,
-          { backgroundColor: colors.surface },
-          entry.isFirst && styles.firstTask,
-          entry.isLast && styles.lastTask,
-        ]}>
-        {!entry.isFirst && <Divider bold style={styles.divider} />}
-        {/* The key keeps a recycled cell from animating to the next task's state. */}
-        <TaskRow
-          key={entry.key}
-          item={entry.item}
-          variant={entry.variant}
-          onOpenMenu={openTaskMenu}
-        />
-      </View>
-    );
+    return <TaskCell {...entry.cell} onOpenMenu={openTaskMenu} />;
   }
 
   return (

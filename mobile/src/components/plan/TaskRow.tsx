@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { TaskItem } from "../../domain/tasks";
@@ -12,17 +12,13 @@ import { useIsCompactWidth } from "../common/useScaledWindowWidth";
 import { formatTaskCaption, type TaskRowVariant } from "./taskCaption";
 import { TaskCheckbox } from "./TaskCheckbox";
 
-interface TaskRowProps {
+export interface TaskRowProps {
   item: TaskItem;
   variant: TaskRowVariant;
   onOpenMenu(item: TaskItem): void;
 }
 
-export const TaskRow = memo(function TaskRow({
-  item,
-  variant,
-  onOpenMenu,
-}: TaskRowProps): ReactNode {
+export function TaskRow({ item, variant, onOpenMenu }: TaskRowProps): ReactNode {
   const actions = useTaskActions();
   const calendar = useCalendar();
   // Without the play button, the menu starts the task.
@@ -62,7 +58,9 @@ export const TaskRow = memo(function TaskRow({
               />
             )
           }
-          onPress={() => (isEarlier ? actions.completeTaskToday(task) : actions.toggleTask(task))}
+          onChange={isDone =>
+            isEarlier ? actions.completeTaskToday(task) : actions.checkTask(task, isDone)
+          }
           onLongPress={() => onOpenMenu(item)}
         />
         {isPlayable && hasSpaceForPlayButton && (
@@ -86,7 +84,7 @@ export const TaskRow = memo(function TaskRow({
       </View>
     </SwipeableRow>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.lg },

@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 
 import { sizes, spacing } from "../../theme";
 import { AppText } from "../common/AppText";
+import { CellPressable } from "../common/CellPressable";
 import { Icon, type IconName } from "../common/Icon";
-import { SpringPressable } from "../common/SpringPressable";
 
 interface ValueRowProps {
   label: string;
@@ -18,9 +18,8 @@ interface ValueRowProps {
 /** A form row that opens a picker. */
 export function ValueRow({ label, icon, value, placeholder, onPress }: ValueRowProps): ReactNode {
   return (
-    <SpringPressable
+    <CellPressable
       aria-label={`${label}, ${value ?? placeholder}`}
-      pressedScale={0.985}
       onPress={onPress}
       style={styles.row}>
       {icon && <Icon name={icon} color="textSecondary" />}
@@ -30,7 +29,7 @@ export function ValueRow({ label, icon, value, placeholder, onPress }: ValueRowP
       <AppText variant={value ? "button" : "body"} color={value ? "primary" : "textSecondary"}>
         {value ?? placeholder}
       </AppText>
-    </SpringPressable>
+    </CellPressable>
   );
 }
 

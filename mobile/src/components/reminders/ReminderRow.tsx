@@ -11,8 +11,8 @@ import type { ReminderItem } from "../../hooks/useReminders";
 import type { Calendar } from "../../store/deviceSlice";
 import { sizes, spacing, type ColorName } from "../../theme";
 import { AppText } from "../common/AppText";
+import { CellPressable } from "../common/CellPressable";
 import { IconTile } from "../common/IconTile";
-import { SpringPressable } from "../common/SpringPressable";
 import { SwipeableRow } from "../common/SwipeableRow";
 import { Switch } from "../common/Switch";
 
@@ -77,9 +77,8 @@ export function ReminderRow({ item, onPress, onToggle }: ReminderRowProps): Reac
         },
       ]}>
       <View style={styles.row}>
-        <SpringPressable
+        <CellPressable
           aria-label={[reminder.title, schedule, status?.text].filter(Boolean).join(", ")}
-          pressedScale={0.985}
           onPress={() => onPress()}
           style={[styles.content, needsPermission && styles.contentAboveLink]}>
           {hasIcon && (
@@ -99,17 +98,17 @@ export function ReminderRow({ item, onPress, onToggle }: ReminderRowProps): Reac
               </AppText>
             )}
           </View>
-        </SpringPressable>
+        </CellPressable>
         <Switch label={reminder.title} isOn={reminder.enabled && canFire} onChange={onToggle} />
       </View>
       {needsPermission && (
-        <SpringPressable
+        <CellPressable
           onPress={location.openSettings}
           style={[styles.link, hasIcon && styles.indentedLink]}>
           <AppText variant="captionStrong" color="primary">
             Open settings
           </AppText>
-        </SpringPressable>
+        </CellPressable>
       )}
     </SwipeableRow>
   );

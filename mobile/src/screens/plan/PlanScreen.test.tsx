@@ -1,7 +1,8 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { runIdleCallbacks } from "../../../dev/testing/idleCallbacks";
 import {
   chooseFromAddMenu,
   chooseTaskOption,
@@ -11,7 +12,7 @@ import {
 import { advanceClock, pressByRole } from "../../../dev/testing/renderApp";
 import { buildTask, storeTasks } from "../../../dev/testing/rows";
 import { putRows } from "../../database/rows";
-import { addDays, HOUR_MS } from "../../domain/dates";
+import { addDays, HOUR_MS, SECOND_MS } from "../../domain/dates";
 
 const TODAY = "2027-01-13";
 const TITLE = "Outline the essay";
@@ -38,7 +39,29 @@ describe("the checklist", () => {
     await pressByRole("checkbox", TITLE);
 
     expect(await screen.findByRole("checkbox", { name: TITLE, checked: true })).toBeOnTheScreen();
-    expect(screen.getByText("1 of 2")).toBeOnTheScreen();
+    expect(await screen.findByText("1 of 2")).toBeOnTheScreen();
+  });
+
+  test("leaves a task unticked after a double tap", async () => {
+    const phone = await openPlanWithTasks({});
+    fireEvent.press(screen.getByRole("checkbox", { name: TITLE }));
+    fireEvent.press(screen.getByRole("checkbox", { name: TITLE }));
+    await advanceClock(SECOND_MS);
+
+    expect(screen.getByRole("checkbox", { name: TITLE })).not.toBeChecked();
+    expect(phone.listRows("tasks")).toMatchObject([{ done: false }]);
+  });
+
+  test("takes the tick back when it cannot be stored", async () => {
+    const phone = await openPlanWithTasks({});
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    jest.spyOn(phone.services.database, "runTransaction").mockImplementationOnce(() => {
+      throw new Error("database or disk is full");
+    });
+    await pressByRole("checkbox", TITLE);
+    await screen.findByText(/^Couldn't save/);
+
+    expect(screen.getByRole("checkbox", { name: TITLE })).not.toBeChecked();
   });
 
   test("offers a photo or video for a done task", async () => {
@@ -250,6 +273,34 @@ describe("the calendar", () => {
     );
 
     expect(await screen.findByText("February 2027")).toBeOnTheScreen();
+  });
+
+  test("is hidden from screen readers until it is chosen", async () => {
+    await openPlan();
+    await runIdleCallbacks();
+
+    expect(screen.getByLabelText("Days", { includeHiddenElements: true })).not.toBeVisible();
+    expect(screen.queryByLabelText("Days")).toBeNull();
+  });
+
+  test("keeps its month during a visit to the checklist", async () => {
+    await openPlan();
+    await runIdleCallbacks();
+    await pressByRole("radio", "Calendar");
+    await pressByRole("button", "Previous month");
+    await pressByRole("radio", "Checklist");
+    await pressByRole("radio", "Calendar");
+
+    expect(screen.getByText("December 2026")).toBeOnTheScreen();
+  });
+
+  test("follows today into a new month", async () => {
+    await openPlan();
+    await runIdleCallbacks();
+    await advanceClock(19 * 24 * HOUR_MS);
+    await pressByRole("radio", "Calendar");
+
+    expect(screen.getByRole("radio", { name: "Monday 1 February, today" })).toBeChecked();
   });
 
   test("returns to today from another month", async () => {

@@ -1,6 +1,8 @@
-import { useState, type ReactNode } from "react";
+import { useCallback, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Fab } from "../../components/common/Fab";
+import { Pane } from "../../components/common/Pane";
 import { Screen } from "../../components/common/Screen";
 import { SegmentedControl } from "../../components/common/SegmentedControl";
 import { CalendarView } from "../../components/plan/CalendarView";
@@ -9,6 +11,7 @@ import { MenuSheet } from "../../components/plan/MenuSheet";
 import { PlanHeader } from "../../components/plan/PlanHeader";
 import type { LocalDate } from "../../domain/dates";
 import { useCalendar } from "../../hooks/useCalendar";
+import { useIdleCount } from "../../hooks/useIdleCount";
 import type { PlanStackParamList, TabScreenProps } from "../../navigation/routes";
 
 const VIEW_OPTIONS = [
@@ -21,17 +24,20 @@ export function PlanScreen({ navigation }: TabScreenProps<PlanStackParamList, "P
   const [view, setView] = useState<(typeof VIEW_OPTIONS)[number]["value"]>("checklist");
   const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const selectedDate = view === "calendar" && pickedDate ? pickedDate : today;
+  const isCalendarShown = view === "calendar";
+  const isCalendarMounted = useIdleCount(1) > 0 || isCalendarShown;
+  const selectedDate = pickedDate ?? today;
+  const selectDate = useCallback(
+    (date: LocalDate) => setPickedDate(date === today ? null : date),
+    [today],
+  );
 
   return (
     <Screen
       isScrollable={false}
       header={
         <>
-          <PlanHeader
-            onOpenRoutines={() => navigation.navigate("Routines")}
-            onOpenGoals={() => navigation.navigate("Goals")}
-          />
+          <PlanHeader />
           <SegmentedControl
             label="View"
             options={VIEW_OPTIONS}
@@ -41,14 +47,14 @@ export function PlanScreen({ navigation }: TabScreenProps<PlanStackParamList, "P
         </>
       }
       fab={<Fab label="Add to plan" onPress={() => setIsMenuVisible(true)} />}>
-      {view === "checklist" ? (
-        <ChecklistView />
-      ) : (
-        <CalendarView
-          selectedDate={selectedDate}
-          onSelect={date => setPickedDate(date === today ? null : date)}
-        />
-      )}
+      <View style={styles.panes}>
+        <Pane isShown={!isCalendarShown}>
+          <ChecklistView />
+        </Pane>
+        <Pane isShown={isCalendarShown}>
+          {isCalendarMounted && <CalendarView selectedDate={selectedDate} onSelect={selectDate} />}
+        </Pane>
+      </View>
       <MenuSheet
         isVisible={isMenuVisible}
         title="Add to your plan"
@@ -59,7 +65,9 @@ export function PlanScreen({ navigation }: TabScreenProps<PlanStackParamList, "P
             subtitle: "One thing to do",
             icon: "checkbox-outline",
             onPress: () =>
-              navigation.navigate("TaskEditor", { defaults: { dueDate: selectedDate } }),
+              navigation.navigate("TaskEditor", {
+                defaults: { dueDate: isCalendarShown ? selectedDate : today },
+              }),
           },
           {
             title: "New routine",
@@ -79,3 +87,7 @@ export function PlanScreen({ navigation }: TabScreenProps<PlanStackParamList, "P
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1 },
+});
