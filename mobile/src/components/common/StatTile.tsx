@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "./AppText";
@@ -12,7 +12,12 @@ interface StatTileProps {
 }
 
 /** One figure, for a `ButtonRow`. */
-export function StatTile({ label, value, unit = "", onPress }: StatTileProps): ReactNode {
+export const StatTile = memo(function StatTile({
+  label,
+  value,
+  unit = "",
+  onPress,
+}: StatTileProps): ReactNode {
   return (
     <Card
       accessibilityLabel={`${label}: ${value} ${unit}`.trim()}
@@ -31,7 +36,7 @@ export function StatTile({ label, value, unit = "", onPress }: StatTileProps): R
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, justifyContent: "center", paddingVertical: 13 },
