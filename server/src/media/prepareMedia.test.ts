@@ -118,6 +118,14 @@ for (const [fileName, expectedType, expectedSeconds] of videos) {
   });
 }
 
+test("a video loses its timed GPS track", async () => {
+  const video = await readVideoFixture("with-gps-track.mp4");
+  assert.equal(video.toString("latin1").match(/GPS \+52/g).length, 3);
+
+  const { content } = await uploadAndDownload(video);
+  assert.doesNotMatch(content.toString("latin1"), /GPS \+52/);
+});
+
 test("a video's thumbnail comes from the thumbnail part", async () => {
   const { body: item } = await uploadMedia(client, mp4, { thumbnail: jpeg }).expect(201);
   assert.equal((await downloadFile(item, "thumbnail")).type, "image/jpeg");

@@ -26,6 +26,18 @@ function buildExtendedBox(type, content) {
   return box;
 }
 
+function buildTrack(handlerType, chunkOffsets, tableType = "stco") {
+  const entryBytes = tableType === "co64" ? 8 : 4;
+  const table = Buffer.alloc(8 + entryBytes * chunkOffsets.length);
+  table.writeUInt32BE(chunkOffsets.length, 4);
+  chunkOffsets.forEach((offset, index) =>
+    table.writeUInt32BE(offset, 4 + entryBytes * (index + 1)),
+  );
+  const handler = buildBox("hdlr", Buffer.alloc(8), handlerType);
+  const sampleTable = buildBox("stbl", buildBox(tableType, table));
+  return buildBox("trak", buildBox("mdia", handler, buildBox("minf", sampleTable)));
+}
+
 /** Returns the resulting bytes, or undefined if the structure is invalid. */
 async function eraseFromBoxes(...boxes) {
   const filePath = path.join(directory, "video.mp4");
@@ -62,21 +74,64 @@ test("more than 10,000 boxes are invalid", async () => {
   assert.equal(await eraseFromBoxes(...Array(10_001).fill(buildBox("free"))), undefined);
 });
 
-test("a corrupted video is stored or refused, and raises no other error", async () => {
-  const video = await readVideoFixture("with-location.mp4");
-  const edits = fc.array(fc.tuple(fc.nat(video.length - 1), fc.nat(255)), { minLength: 1 });
-  await fc.assert(
-    fc.asyncProperty(edits, byteEdits =>
-      withStagingDirectory(directory, async stagingDirectory => {
-        const corruptedVideo = Buffer.from(video);
-        for (const [offset, value] of byteEdits) corruptedVideo[offset] = value;
-        const filePath = path.join(stagingDirectory, "upload");
-        await fs.writeFile(filePath, corruptedVideo);
+// The tests below put `mdat` first, so its content starts at offset 8.
 
-        const result = await prepareMedia(stagingDirectory, { filePath }).catch(error => error);
-        assert.ok(result instanceof ProblemError || result.durationSeconds < 61, result.stack);
-      }),
-    ),
-    { seed: 1, numRuns: 150 },
-  );
+for (const tableType of ["stco", "co64"]) {
+  test(`erases a data track's chunks in ${tableType}, and keeps video and sound`, async () => {
+    const movie = buildBox(
+      "moov",
+      buildTrack("vide", [8], tableType),
+      buildTrack("meta", [13, 21], tableType),
+      buildTrack("soun", [16], tableType),
+    );
+    assert.deepEqual(
+      await eraseFromBoxes(buildBox("mdat", "video", "gps", "sound", "gps"), movie),
+      Buffer.concat([buildBox("mdat", "video", "\0\0\0", "sound", "\0\0\0"), movie]),
+    );
+  });
+}
+
+const ineffectiveChunkOffsets = {
+  "an empty data chunk before a video chunk": [8],
+  "an empty data chunk at the end of mdat": [13],
+  "a data chunk beyond the end of the file": [5_000, 6_000],
+  "a data track without chunks": [],
+};
+for (const [description, offsets] of Object.entries(ineffectiveChunkOffsets)) {
+  test(`${description} changes nothing`, async () => {
+    const movie = buildBox("moov", buildTrack("vide", [8]), buildTrack("meta", offsets));
+    const video = Buffer.concat([buildBox("mdat", "video"), movie]);
+    assert.deepEqual(await eraseFromBoxes(video), video);
+  });
+}
+
+test("a fragmented video with a data track is invalid", async () => {
+  const movie = buildBox("moov", buildTrack("vide", []), buildTrack("meta", []));
+  assert.equal(await eraseFromBoxes(movie, buildBox("moof"), buildBox("mdat", "gps")), undefined);
 });
+
+test("more than 50,000 chunks in a video with a data track are invalid", async () => {
+  const movie = buildBox("moov", buildTrack("meta", Array(50_001).fill(8)));
+  assert.equal(await eraseFromBoxes(buildBox("mdat", "gps"), movie), undefined);
+});
+
+for (const fileName of ["with-location.mp4", "with-gps-track.mp4"]) {
+  test(`a corrupted ${fileName} is stored or refused, and raises no other error`, async () => {
+    const video = await readVideoFixture(fileName);
+    const edits = fc.array(fc.tuple(fc.nat(video.length - 1), fc.nat(255)), { minLength: 1 });
+    await fc.assert(
+      fc.asyncProperty(edits, byteEdits =>
+        withStagingDirectory(directory, async stagingDirectory => {
+          const corruptedVideo = Buffer.from(video);
+          for (const [offset, value] of byteEdits) corruptedVideo[offset] = value;
+          const filePath = path.join(stagingDirectory, "upload");
+          await fs.writeFile(filePath, corruptedVideo);
+
+          const result = await prepareMedia(stagingDirectory, { filePath }).catch(error => error);
+          assert.ok(result instanceof ProblemError || result.durationSeconds < 61, result.stack);
+        }),
+      ),
+      { seed: 1, numRuns: 150 },
+    );
+  });
+}
