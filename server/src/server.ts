@@ -1,10 +1,12 @@
 import { once } from "node:events";
 import { constants } from "node:fs";
 import { access, mkdir } from "node:fs/promises";
-import { createServer, type RequestListener, type Server } from "node:http";
+import { createServer, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
+import type { Express } from "express";
 import type { Config } from "./config.js";
 import type { AppDependencies } from "./dependencies.js";
+import { installMessageClasses } from "./http/messageClasses.js";
 import { scheduleMaintenance } from "./maintenance.js";
 import { StartupError } from "./startup.js";
 
@@ -23,7 +25,7 @@ export interface RunningServer {
 }
 
 export async function startServer(
-  app: RequestListener,
+  app: Express,
   dependencies: AppDependencies,
   { HOST, PORT }: Pick<Config, "HOST" | "PORT">,
 ): Promise<RunningServer> {
@@ -32,7 +34,11 @@ export async function startServer(
   await changeFeed.connect();
 
   const server = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    {
+      ...installMessageClasses(app),
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    },
     app,
   );
   await once(server.listen(PORT, HOST), "listening").catch(({ code }) => {
