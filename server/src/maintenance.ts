@@ -1,6 +1,6 @@
 import { purgeDeletedAccountMedia } from "./account/deleteAccount.js";
 import { deleteExpiredResetCodes } from "./auth/passwordReset.js";
-import { deleteExpiredTokens } from "./auth/tokens.js";
+import { pruneExpiredTokens } from "./auth/tokens.js";
 import type { AppDependencies } from "./dependencies.js";
 import { deleteExpiredRateLimits } from "./http/sharedLimiter.js";
 import { deleteOrphanedMedia } from "./media/orphanSweep.js";
@@ -14,7 +14,7 @@ export async function runMaintenance({
   mediaDirectory,
 }: AppDependencies): Promise<void> {
   const jobs = [
-    () => deleteExpiredTokens(pool),
+    () => pruneExpiredTokens(pool),
     () => deleteExpiredResetCodes(pool),
     () => deleteExpiredRateLimits(pool),
     () => deleteOrphanedMedia(pool, mediaDirectory),

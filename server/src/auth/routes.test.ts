@@ -114,14 +114,51 @@ test("using a token restarts its idle time", async () => {
   await client.api.get("/v1/me").expect(200);
 });
 
-test("maintenance deletes an expired token", async () => {
+test("an expired token that maintenance keeps is still refused", async () => {
   const client = await server.signUp();
   await addIdleDays(client, 181);
   await runMaintenance(server.dependencies);
-  const { rowCount } = await server.pool.query("SELECT FROM auth_tokens WHERE user_id = $1", [
-    client.userId,
+  const { body } = await client.api.get("/v1/me").expect(401);
+  assert.equal(body.code, "unauthorized");
+});
+
+test("maintenance keeps an account's 20 most recently used expired tokens", async () => {
+  const client = await server.signUp();
+  await server.pool.query(
+    `INSERT INTO auth_tokens (token_hash, user_id, last_used_at)
+     SELECT uuid_send(gen_random_uuid()), $1, now() - make_interval(days => idle_days)
+     FROM generate_series(201, 225) idle_days`,
+    [client.userId],
+  );
+  await runMaintenance(server.dependencies);
+  const { rows } = await server.pool.query(
+    `SELECT count(*) AS "tokenCount", date_part('day', now() - min(last_used_at)) AS "maxIdleDays"
+     FROM auth_tokens WHERE user_id = $1`,
+    [client.userId],
+  );
+  assert.deepEqual(rows, [{ tokenCount: 21, maxIdleDays: 220 }]);
+});
+
+test("maintenance deletes the push token of an expired token, and no other", async () => {
+  const expiredPhone = await server.signUp();
+  await expiredPhone.api.put("/v1/push-tokens").send({ token: "old", platform: "ios" }).expect(204);
+  await addIdleDays(expiredPhone, 181);
+  const activePhone = await server.signIn(expiredPhone);
+  await activePhone.api.put("/v1/push-tokens").send({ token: "new", platform: "ios" }).expect(204);
+  await runMaintenance(server.dependencies);
+  const { rows } = await server.pool.query("SELECT token FROM push_tokens WHERE user_id = $1", [
+    activePhone.userId,
   ]);
-  assert.equal(rowCount, 0);
+  assert.deepEqual(rows, [{ token: "new" }]);
+});
+
+test("a token that expired long before the deletion answers account_deleted", async () => {
+  const phoneA = await server.signUp();
+  await addIdleDays(phoneA, 400);
+  await runMaintenance(server.dependencies);
+  await (await server.signIn(phoneA)).api.delete("/v1/me").expect(204);
+  const { body } = await phoneA.api.get("/v1/me").expect(401);
+  assert.equal(body.code, "account_deleted");
 });
 
 test("an expired token of a deleted account still answers account_deleted", async () => {

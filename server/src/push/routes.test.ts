@@ -100,6 +100,19 @@ test("a stale change notifies nobody", async () => {
   assert.equal(stream.countChanges(), 0);
 });
 
+test("a change sends no notification if the only other token has expired", async context => {
+  const expiredPhone = await server.signUp();
+  await server.pool.query(
+    "UPDATE auth_tokens SET last_used_at = now() - interval '181 days' WHERE user_id = $1",
+    [expiredPhone.userId],
+  );
+  const onChange = context.mock.fn();
+  server.dependencies.changeFeed.subscribe(expiredPhone.userId, { onChange, onClose() {} });
+  await (await server.signIn(expiredPhone)).sync({ tasks: [buildTask()] });
+  await waitForPendingEvents();
+  assert.equal(onChange.mock.callCount(), 0);
+});
+
 test("a stream ends at the first heartbeat after its token is revoked", async context => {
   const client = await server.signUp();
   const setInterval = context.mock.method(globalThis, "setInterval");

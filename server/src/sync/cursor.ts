@@ -1,3 +1,4 @@
+import { TOKEN_EXPIRY_SQL } from "../auth/tokens.js";
 import type { Queryable } from "../db/pool.js";
 import { createAccountDeletedError } from "../http/problem.js";
 
@@ -35,7 +36,10 @@ export const LOCK_ACCOUNT_SQL = `
 /** NOTIFY serializes commits across the database, so it is skipped when no other phone exists. */
 export const NOTIFY_OTHER_PHONES_SQL = `
   SELECT pg_notify('${CHANGE_CHANNEL}', concat($1::uuid, ' ', $2::uuid))
-  WHERE EXISTS (SELECT FROM auth_tokens WHERE user_id = $1 AND id IS DISTINCT FROM $2)`;
+  WHERE EXISTS (
+    SELECT FROM auth_tokens
+    WHERE user_id = $1 AND id IS DISTINCT FROM $2 AND last_used_at > ${TOKEN_EXPIRY_SQL}
+  )`;
 
 /** Serializes the transaction of `client` with every other write for the user. */
 export async function lockAccount(client: Queryable, userId: string): Promise<void> {
