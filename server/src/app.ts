@@ -4,6 +4,7 @@ import { createDeletionPageRouter } from "./account/deletionPage.js";
 import { createAccountRouter } from "./account/routes.js";
 import { createAiRouter } from "./ai/routes.js";
 import { createAuthentication } from "./auth/authenticate.js";
+import { createDeferredAuthentication, verifyTokenOnError } from "./auth/deferredAuthentication.js";
 import { createAuthRouter } from "./auth/routes.js";
 import type { AppDependencies } from "./dependencies.js";
 import { createErrorHandler } from "./http/errorHandler.js";
@@ -14,13 +15,17 @@ import { createRequestLimit, getClientAddress } from "./http/rateLimits.js";
 import { createRequestLog } from "./http/requestLog.js";
 import { createMediaRouter } from "./media/routes.js";
 import { createPushRouter } from "./push/routes.js";
-import { createSyncRouter } from "./sync/routes.js";
+import { createCollectionRouter, createSyncHandler } from "./sync/routes.js";
 
 const USERS_PER_ADDRESS = 10;
 
 export function createApp(dependencies: AppDependencies): Express {
   const { pool, logger, limits } = dependencies;
   const authenticate = createAuthentication(pool);
+  const limitUserRequests = createRequestLimit(
+    limits.requestsPerMinute,
+    request => request.auth.userId,
+  );
   const app = express();
   app.set("trust proxy", dependencies.trustedProxyCount);
   app.disable("etag");
@@ -35,16 +40,21 @@ export function createApp(dependencies: AppDependencies): Express {
   });
   app.use(createRequestLimit(limits.requestsPerMinute * USERS_PER_ADDRESS, getClientAddress));
 
+  // The most frequent request comes first, and is the only one with deferred authentication.
+  app.post(
+    "/v1/sync",
+    createDeferredAuthentication(pool),
+    limitUserRequests,
+    parseJsonBody,
+    createSyncHandler(dependencies),
+    verifyTokenOnError,
+  );
+
   app.use("/v1/auth", createAuthRouter(dependencies, authenticate));
 
   // Every /v1 route below requires a token, and no body is read without one.
-  app.use(
-    "/v1",
-    authenticate,
-    createRequestLimit(limits.requestsPerMinute, request => request.auth.userId),
-    parseJsonBody,
-  );
-  app.use(createSyncRouter(dependencies));
+  app.use("/v1", authenticate, limitUserRequests, parseJsonBody);
+  app.use(createCollectionRouter(dependencies));
   app.use(createAccountRouter(dependencies));
   app.use(createAiRouter(dependencies));
   app.use(createMediaRouter(dependencies));

@@ -52,7 +52,7 @@ test('openapi.json is current; if not, run "npm run openapi"', () => {
 
 test("every route behind the authentication middleware is documented", () => {
   const routes = createApp(server.dependencies)
-    .router.stack.flatMap(layer => layer.handle.stack ?? [])
+    .router.stack.flatMap(layer => layer.handle.stack ?? layer)
     .flatMap(({ route }) =>
       route ? [`${route.stack[0].method} ${route.path.replace(":id", "{id}")}`] : [],
     );

@@ -3,7 +3,7 @@ import { createAccountDeletedError } from "../http/problem.js";
 import type { User } from "../schemas/rows.js";
 import { usersCollection } from "../sync/collections.js";
 import {
-  LOCK_ACCOUNT_SQL,
+  buildLockAccountSql,
   NOTIFY_OTHER_PHONES_SQL,
   type CursorRange,
   type Writer,
@@ -24,7 +24,7 @@ export async function writeProfile(
   { displayName, focusMinutes, breakMinutes, updatedAt }: Profile,
 ): Promise<CursorRange | undefined> {
   const { rows } = await database.query<CursorRange>(
-    `WITH account AS (${LOCK_ACCOUNT_SQL})
+    `WITH account AS (${buildLockAccountSql()})
      UPDATE users
      SET display_name = $3, focus_minutes = $4, break_minutes = $5, updated_at = $6,
          sync_cursor = base_cursor + 1, latest_sync_cursor = base_cursor + 1
@@ -47,7 +47,7 @@ export async function patchProfile(
 ): Promise<void> {
   const isEdit = [displayName, focusMinutes, breakMinutes].some(value => value !== undefined);
   await database.query(
-    `WITH account AS (${LOCK_ACCOUNT_SQL})
+    `WITH account AS (${buildLockAccountSql()})
      UPDATE users
      SET display_name = coalesce($3, display_name),
          focus_minutes = coalesce($4, focus_minutes),

@@ -1,14 +1,26 @@
-import type { RequestHandler } from "express";
+import type { Request, RequestHandler } from "express";
 import type { Queryable } from "../db/pool.js";
 import { createAccountDeletedError, ProblemError } from "../http/problem.js";
 import { hashToken, TOKEN_IDLE_DAYS } from "./tokens.js";
 
-/** The caller of a request. It includes what sync needs, so that an idle sync is one query. */
-export interface Auth {
+export interface TokenIds {
   userId: string;
   tokenId: string;
+}
+
+/** It includes what sync needs, so that an idle sync is one query. */
+export interface VerifiedToken extends TokenIds {
   latestCursor: number;
   rowCount: number;
+}
+
+/** The caller of a request. */
+export interface Auth extends TokenIds {
+  /**
+   * Rejects with a 401 unless the token is valid, and queries at most once a request. Only a route
+   * behind createDeferredAuthentication has to call it.
+   */
+  verify(): Promise<VerifiedToken>;
 }
 
 declare module "express-serve-static-core" {
@@ -18,17 +30,29 @@ declare module "express-serve-static-core" {
   }
 }
 
-type TokenRow = (Auth | { userId: null }) & { idleDays: number };
+type TokenRow = (VerifiedToken | { userId: null }) & { idleDays: number };
 
+/** How often last_used_at is written at most, so that reads stay free of writes. */
+const TOKEN_REFRESH_DAYS = 1;
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
-export async function authenticateToken(
-  database: Queryable,
-  authorizationHeader: string | undefined,
-): Promise<Auth> {
-  const token = authorizationHeader?.match(BEARER_PATTERN)?.[1];
-  if (!token) throw new ProblemError("unauthorized", "A bearer token is required.");
+/**
+ * An SQL condition on $1 = userId and $2 = tokenId. It holds only if verifyToken would accept the
+ * token and leave its last_used_at as it is.
+ */
+export const TOKEN_IS_FRESH_SQL = `EXISTS (
+  SELECT FROM auth_tokens
+  WHERE id = $2 AND user_id = $1
+    AND last_used_at > now() - interval '${TOKEN_REFRESH_DAYS} days'
+)`;
 
+export function getTokenHash(request: Request): Buffer {
+  const token = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
+  if (!token) throw new ProblemError("unauthorized", "A bearer token is required.");
+  return hashToken(token);
+}
+
+export async function verifyToken(database: Queryable, tokenHash: Buffer): Promise<VerifiedToken> {
   const { rows } = await database.query<TokenRow>({
     name: "authenticate",
     text: `SELECT token.id AS "tokenId", users.id AS "userId",
@@ -36,15 +60,14 @@ export async function authenticateToken(
                   date_part('day', now() - token.last_used_at) AS "idleDays"
            FROM auth_tokens token LEFT JOIN users ON users.id = token.user_id
            WHERE token.token_hash = $1`,
-    values: [hashToken(token)],
+    values: [tokenHash],
   });
   const [row] = rows;
   if (row?.userId === null) throw createAccountDeletedError();
   if (!row || row.idleDays >= TOKEN_IDLE_DAYS) {
     throw new ProblemError("unauthorized", "The bearer token is unknown, revoked or expired.");
   }
-  // At most once a day, so that reads stay free of writes.
-  if (row.idleDays >= 1) {
+  if (row.idleDays >= TOKEN_REFRESH_DAYS) {
     await database.query("UPDATE auth_tokens SET last_used_at = now() WHERE id = $1", [
       row.tokenId,
     ]);
@@ -54,7 +77,8 @@ export async function authenticateToken(
 
 export function createAuthentication(database: Queryable): RequestHandler {
   return async (request, _response, next) => {
-    request.auth = await authenticateToken(database, request.headers.authorization);
+    const token = await verifyToken(database, getTokenHash(request));
+    request.auth = { userId: token.userId, tokenId: token.tokenId, verify: async () => token };
     next();
   };
 }

@@ -4,7 +4,7 @@ import type pg from "pg";
 import { type Queryable, runTransaction } from "../db/pool.js";
 import { hasErrorCode } from "../errorCodes.js";
 import { uuidSchema } from "../schemas/primitives.js";
-import { LOCK_ACCOUNT_SQL } from "../sync/cursor.js";
+import { buildLockAccountSql } from "../sync/cursor.js";
 import {
   deleteDirectory,
   getItemDirectory,
@@ -49,7 +49,7 @@ async function deleteOrphanedItems(
   userId: string,
 ): Promise<void> {
   await runTransaction(pool, async client => {
-    const { rowCount: userCount } = await client.query(LOCK_ACCOUNT_SQL, [userId]);
+    const { rowCount: userCount } = await client.query(buildLockAccountSql(), [userId]);
     if (userCount === 0) return;
     for (const itemId of await findOrphanIds(client, mediaDirectory, userId)) {
       await deleteDirectory(getItemDirectory(mediaDirectory, userId, itemId));

@@ -1,5 +1,5 @@
 import type { RequestHandler } from "express";
-import { authenticateToken } from "../auth/authenticate.js";
+import { getTokenHash, verifyToken } from "../auth/authenticate.js";
 import type { AppDependencies } from "../dependencies.js";
 import { ProblemError } from "../http/problem.js";
 
@@ -30,7 +30,7 @@ export function createEventStreamHandler({
     const heartbeatTimer = setInterval(() => {
       response.write(": heartbeat\n\n");
       // The stream must not outlive its token. The client learns the reason when it reconnects.
-      authenticateToken(pool, request.headers.authorization).catch(endStream);
+      verifyToken(pool, getTokenHash(request)).catch(endStream);
     }, HEARTBEAT_INTERVAL_MS);
 
     function endStream(): void {

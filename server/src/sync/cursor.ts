@@ -26,12 +26,14 @@ export interface WriteResult extends CursorRange {
 /**
  * Locks the user's row until commit, so that cursors become visible in ascending order. The write
  * takes cursors above `base_cursor`, which follows the clock so that they still ascend after the
- * database is restored from a backup.
+ * database is restored from a backup. It selects no row unless `condition` holds.
  */
-export const LOCK_ACCOUNT_SQL = `
-  SELECT latest_sync_cursor AS previous_cursor,
-         greatest(latest_sync_cursor, (date_part('epoch', clock_timestamp()) * 1e6)::bigint) AS base_cursor
-  FROM users WHERE id = $1 FOR NO KEY UPDATE`;
+export function buildLockAccountSql(condition = "true"): string {
+  return `
+    SELECT latest_sync_cursor AS previous_cursor,
+           greatest(latest_sync_cursor, (date_part('epoch', clock_timestamp()) * 1e6)::bigint) AS base_cursor
+    FROM users WHERE id = $1 AND ${condition} FOR NO KEY UPDATE`;
+}
 
 /** NOTIFY serializes commits across the database, so it is skipped when no other phone exists. */
 export const NOTIFY_OTHER_PHONES_SQL = `
@@ -43,6 +45,6 @@ export const NOTIFY_OTHER_PHONES_SQL = `
 
 /** Serializes the transaction of `client` with every other write for the user. */
 export async function lockAccount(client: Queryable, userId: string): Promise<void> {
-  const { rowCount } = await client.query(LOCK_ACCOUNT_SQL, [userId]);
+  const { rowCount } = await client.query(buildLockAccountSql(), [userId]);
   if (rowCount === 0) throw createAccountDeletedError();
 }

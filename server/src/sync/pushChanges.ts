@@ -70,13 +70,14 @@ function splitByOccurrence(rows: SyncedRow[]): SyncedRow[][] {
 
 async function addStoredRows(
   database: Queryable,
-  { userId }: Auth,
+  auth: Auth,
   collection: Collection,
   rejections: Rejection[],
 ): Promise<RejectedChange[]> {
   if (rejections.length === 0) return [];
+  await auth.verify();
   const validIds = rejections.flatMap(({ id }) => uuidSchema.safeParse(id).data ?? []);
-  const storedRows = await readRowsById(database, userId, collection, validIds);
+  const storedRows = await readRowsById(database, auth.userId, collection, validIds);
   const storedRowsById = new Map(storedRows.map(row => [row.id, row]));
   return rejections.map(({ id, code }) => ({
     collection: collection.name,

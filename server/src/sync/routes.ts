@@ -12,13 +12,15 @@ import { idParamsSchema, pageQuerySchema, syncEnvelopeSchema } from "./schemas.j
 import { storeRows } from "./storeRows.js";
 import { syncChanges } from "./syncChanges.js";
 
-export function createSyncRouter(dependencies: AppDependencies): Router {
-  const router = Router();
-
-  router.post("/v1/sync", async (request, response) => {
+export function createSyncHandler(dependencies: AppDependencies): RequestHandler {
+  return async (request, response) => {
     const envelope = parseInput(syncEnvelopeSchema, request.body);
     response.json(await syncChanges(dependencies, request.auth, envelope));
-  });
+  };
+}
+
+export function createCollectionRouter(dependencies: AppDependencies): Router {
+  const router = Router();
 
   for (const collection of ownedCollections) {
     const path = `/v1/${toKebabCase(collection.name)}`;

@@ -7,33 +7,38 @@ import type { Collection, SyncedRow } from "./collection.js";
 import { usersCollection } from "./collections.js";
 import { lockAccount, type WriteResult } from "./cursor.js";
 import { readRowsById } from "./readRows.js";
-import { writeRows } from "./writeRows.js";
+import { tryWriteRows, writeRows } from "./writeRows.js";
 
 export interface StoreResult extends WriteResult {
   overLimitIds: string[];
 }
 
-/** Stores a client's valid rows, which have distinct ids, as far as the user's limits allow. */
+/**
+ * Stores a client's valid rows, which have distinct ids, as far as the user's limits allow. It
+ * resolves only if the token is valid.
+ */
 export async function storeRows(
   { pool, limits }: Pick<AppDependencies, "pool" | "limits">,
   auth: Auth,
   collection: Collection,
   rows: SyncedRow[],
 ): Promise<StoreResult> {
+  // The usual case is one statement. The row limit is approximate: a batch that starts below it can
+  // end above it.
+  if (collection !== usersCollection && !collection.findIdsOverLimit) {
+    const write = await tryWriteRows(pool, auth, collection, rows, limits.rowsPerUser);
+    if (write) return { ...write, overLimitIds: [] };
+  }
+
+  const { latestCursor, rowCount } = await auth.verify();
   if (collection === usersCollection) {
     const cursors = await writeProfile(pool, auth, profileSchema.parse(rows[0]));
-    const unchangedCursors = { previousCursor: auth.latestCursor, latestCursor: auth.latestCursor };
+    const unchangedCursors = { previousCursor: latestCursor, latestCursor };
     const staleIds = cursors ? [] : [auth.userId];
     return { ...(cursors ?? unchangedCursors), staleIds, overLimitIds: [] };
   }
 
-  // The usual case needs no check, and so no transaction. The row limit is approximate: a request
-  // that starts below it can end one batch above it.
-  const isAccountFull = auth.rowCount >= limits.rowsPerUser;
-  if (!isAccountFull && !collection.findIdsOverLimit) {
-    return { ...(await writeRows(pool, auth, collection, rows)), overLimitIds: [] };
-  }
-
+  const isAccountFull = rowCount >= limits.rowsPerUser;
   return runTransaction(pool, async client => {
     await lockAccount(client, auth.userId);
     const overLimitIds = [

@@ -1,5 +1,5 @@
 import type { Collection } from "./collection.js";
-import { LOCK_ACCOUNT_SQL, NOTIFY_OTHER_PHONES_SQL } from "./cursor.js";
+import { buildLockAccountSql, NOTIFY_OTHER_PHONES_SQL } from "./cursor.js";
 import { getColumns, getTableName } from "./tables.js";
 
 const LATER_EDIT_WINS = "excluded.updated_at > stored.updated_at";
@@ -10,18 +10,19 @@ const COMPLETION_DELTA = "(is_completion IS TRUE)::int - (was_completion IS TRUE
 /**
  * One statement that locks the account, writes the rows, and updates the account's counters.
  * Parameters: $1 userId, $2 tokenId, $3 a JSON array of records keyed by column name.
+ * It writes and returns nothing unless the users row exists and meets `accountCondition`.
  *
  * The record at index n takes the cursor base_cursor + n + 1, and the users row takes the one after
  * the last if its completion count changes.
  */
-export function buildUpsertSql(collection: Collection): string {
+export function buildUpsertSql(collection: Collection, accountCondition?: string): string {
   const table = getTableName(collection);
   const columnNames = getColumns(collection).map(column => column.name);
   const recordValues = columnNames.map(name => `record.${name}`).join(", ");
   const hasCompletions = collection.completionField !== undefined;
 
   return `
-    WITH account AS (${LOCK_ACCOUNT_SQL}),
+    WITH account AS (${buildLockAccountSql(accountCondition)}),
     written AS (
       INSERT INTO ${table} AS stored (user_id, sync_cursor, ${columnNames.join(", ")})
       SELECT $1, base_cursor + record.ordinality, ${recordValues}
