@@ -51,6 +51,17 @@ for (const [description, offsetMinutes] of [
   });
 }
 
+test("a batch of a stale and a new row rejects only the stale one", async () => {
+  const client = await server.signUp();
+  const storedTask = buildTask();
+  await client.sync({ tasks: [storedTask] });
+  const { rejectedChanges } = await client.sync({ tasks: [buildTask(), storedTask] });
+  assert.deepEqual(
+    rejectedChanges.map(({ id, code }) => [id, code]),
+    [[storedTask.id, "stale"]],
+  );
+});
+
 test("an absent optional field keeps its value, and null clears it", async () => {
   const task = buildTask();
   const original = { ...task, estimatedMinutes: 30, scheduledTime: "09:00" };

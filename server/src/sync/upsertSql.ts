@@ -13,7 +13,7 @@ const COMPLETION_DELTA = "(is_completion IS TRUE)::int - (was_completion IS TRUE
  * It writes and returns nothing unless the users row exists and meets `accountCondition`.
  *
  * The record at index n takes the cursor base_cursor + n + 1, and the users row takes the one after
- * the last if its completion count changes.
+ * the last if its completion count changes. writtenIds is null if every record was written.
  */
 export function buildUpsertSql(collection: Collection, accountCondition?: string): string {
   const table = getTableName(collection);
@@ -41,7 +41,7 @@ export function buildUpsertSql(collection: Collection, accountCondition?: string
       RETURNING id, xmax = 0 AS is_new, ${hasCompletions ? COMPLETION_DELTA : 0} AS completion_delta
     ),
     totals AS (
-      SELECT coalesce(json_agg(id), '[]') AS written_ids,
+      SELECT coalesce(array_agg(id), '{}') AS written_ids,
              count(*) AS written_count,
              count(*) FILTER (WHERE is_new) AS new_count,
              coalesce(sum(completion_delta), 0) AS completion_delta
@@ -55,5 +55,6 @@ export function buildUpsertSql(collection: Collection, accountCondition?: string
                            ELSE base_cursor + jsonb_array_length($3) + 1 END
     FROM account, totals WHERE id = $1
     RETURNING previous_cursor AS "previousCursor", latest_sync_cursor AS "latestCursor",
-              written_ids AS "writtenIds", (${NOTIFY_OTHER_PHONES_SQL} AND written_count > 0)`;
+              CASE WHEN written_count < jsonb_array_length($3) THEN to_json(written_ids) END AS "writtenIds",
+              (${NOTIFY_OTHER_PHONES_SQL} AND written_count > 0)`;
 }

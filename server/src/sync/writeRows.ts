@@ -71,17 +71,24 @@ async function runUpsert(
   if (!upsert) throw new Error(`${collection.name} is not in ownedCollections.`);
 
   const records = rows.map(row => convertToRecord(collection, upsert.columns, row));
-  const result = await database.query<CursorRange & { writtenIds: string[] }>({
+  const result = await database.query<CursorRange & { writtenIds: string[] | null }>({
     name: upsert.name,
     text: upsert.text,
     values: [writer.userId, writer.tokenId, JSON.stringify(records), ...conditionValues],
   });
   if (!result.rows[0]) return undefined;
 
-  const { previousCursor, latestCursor } = result.rows[0];
-  const writtenIds = new Set(result.rows[0].writtenIds);
-  const staleIds = rows.map(row => row.id).filter(id => !writtenIds.has(id));
-  return { previousCursor, latestCursor, staleIds };
+  const { previousCursor, latestCursor, writtenIds } = result.rows[0];
+  return {
+    previousCursor,
+    latestCursor,
+    staleIds: writtenIds ? findOtherIds(rows, writtenIds) : [],
+  };
+}
+
+function findOtherIds(rows: SyncedRow[], ids: string[]): string[] {
+  const idSet = new Set(ids);
+  return rows.map(row => row.id).filter(id => !idSet.has(id));
 }
 
 /** Keys the row by column name. An undefined value is omitted from JSON and keeps the stored one. */
