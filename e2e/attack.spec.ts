@@ -74,6 +74,15 @@ test.describe("a 60-minute run of three blocks", () => {
     await expect(page.getByText("Time's up for this block")).toBeVisible();
   });
 
+  test("a double tap on Done completes one block", async ({ page, account }) => {
+    await page.clock.pauseAt("2027-01-11T09:05:00+01:00");
+    await getButton(page, "Done").dblclick();
+    await page.clock.resume();
+
+    const blocks = await getServerBlocks(page, account);
+    expect(blocks.map(block => block.state)).toEqual(["done", "active", "pending"]);
+  });
+
   test("the question opens over another tab", async ({ page }) => {
     await getButton(page, "Minimize").click();
     await openTab(page, "Me");

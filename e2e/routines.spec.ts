@@ -3,6 +3,7 @@ import path from "node:path";
 import type { Page } from "@playwright/test";
 
 import { getButton, getField } from "./support/accountSteps";
+import { pressRunControl } from "./support/attackSteps";
 import { expect, test } from "./support/fixtures";
 import { launchApp, openTab, setOnline, syncApp } from "./support/phone";
 import { chooseFromAddMenu, dragElement, getTask } from "./support/planSteps";
@@ -27,9 +28,9 @@ test("a routine from a template is played, gets a photo, and returns the next da
   await getButton(page, "Save").click();
 
   await getButton(page, `Start ${TITLE}`).click();
-  await getButton(page, "Done").click();
-  await getButton(page, "Done").click();
-  await getButton(page, "Finish").click();
+  await pressRunControl(page, "Done");
+  await pressRunControl(page, "Done");
+  await pressRunControl(page, "Finish");
   await getButton(page, "All done").click();
   await expect(getTask(page, TITLE)).toBeChecked();
 

@@ -1,5 +1,5 @@
 import { getButton, getField } from "../support/accountSteps";
-import { answerPrompt, splitAttack, startAttack } from "../support/attackSteps";
+import { answerPrompt, pressRunControl, splitAttack, startAttack } from "../support/attackSteps";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 import { launchApp, openTab, setAiMode, setOnline } from "../support/phone";
@@ -27,7 +27,7 @@ test("time-attack from setup to summary", async ({ page, account }) => {
   await captureScreen(page, "attack-review");
 
   await getButton(page, "Start").click();
-  await getButton(page, "Done").click();
+  await pressRunControl(page, "Done");
   await page.clock.fastForward("07:00");
   await captureScreen(page, "attack-running");
 
@@ -39,12 +39,12 @@ test("time-attack from setup to summary", async ({ page, account }) => {
   await expect(page.getByText("Pip reworked the rest")).toBeVisible();
   await captureScreen(page, "attack-replanned");
 
-  await getButton(page, "Done").click();
+  await pressRunControl(page, "Done");
   await getButton(page, "Minimize").click();
   await captureScreen(page, "attack-on-focus");
 
   await getButton(page, "Open time-attack").click();
-  await getButton(page, "Done").click();
+  await pressRunControl(page, "Done");
   await page.clock.fastForward("20:00");
   await answerPrompt(page, "Not yet");
   await captureScreen(page, "attack-out-of-time");
@@ -82,7 +82,7 @@ test("time-attack with a 120-character title and a 240-minute block", async ({ p
   await startAttack(page, { title: LONG_TITLE, totalMinutes: 480, blockCount: 2 });
   await captureScreen(page, "attack-long");
 
-  await getButton(page, "Pause").click();
+  await pressRunControl(page, "Pause");
   await getButton(page, "Minimize").click();
   await captureScreen(page, "attack-long-paused");
 });
@@ -109,7 +109,7 @@ test("routine player", async ({ page, account }) => {
   await launchApp(page, { account, time: TIME });
   await openTab(page, "Plan");
   await getButton(page, "Start Morning routine").click();
-  await getButton(page, "Done").click();
+  await pressRunControl(page, "Done");
   await page.clock.fastForward("04:00");
   await captureScreen(page, "routine-player");
 
@@ -118,6 +118,6 @@ test("routine player", async ({ page, account }) => {
   await captureScreen(page, "routine-player-question");
 
   await answerPrompt(page, "Done");
-  await getButton(page, "Finish").click();
+  await pressRunControl(page, "Finish");
   await captureScreen(page, "routine-player-summary");
 });

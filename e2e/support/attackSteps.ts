@@ -2,6 +2,8 @@ import { expect, type Page } from "@playwright/test";
 
 import { getButton, getField } from "./accountSteps";
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 interface AttackOptions {
   title: string;
   totalMinutes: number;
@@ -25,6 +27,14 @@ export async function startAttack(page: Page, options: AttackOptions): Promise<v
   await expect(getButton(page, "Stop time-attack")).toBeVisible();
 }
 
+/** Requires `page.clock`. Lets time pass first, so that the press is not part of a double tap. */
+export async function pressRunControl(page: Page, name: string): Promise<void> {
+  await expect(getButton(page, name)).toBeVisible();
+  await page.clock.fastForward(DOUBLE_TAP_INTERVAL_MS);
+  await getButton(page, name).click();
+}
+
 export async function answerPrompt(page: Page, answer: string): Promise<void> {
+  await page.clock.fastForward(DOUBLE_TAP_INTERVAL_MS);
   await getButton(page.getByRole("dialog"), answer).click();
 }

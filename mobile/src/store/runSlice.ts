@@ -7,12 +7,14 @@ interface RunState {
   /** The latest run of this phone. An ended one stays for its summary. */
   current: Run | null;
   isAlarmPlaying: boolean;
+  /** When the user last started a run or pressed one of its controls, in epoch milliseconds. */
+  lastPressedAt: number;
 }
 
 /** Not synced: only the phone that started a run counts its time and sounds its alarm. */
 export const runValue = defineLocalValue<Run | null>("run", null);
 
-const initialState: RunState = { current: null, isAlarmPlaying: false };
+const initialState: RunState = { current: null, isAlarmPlaying: false, lastPressedAt: 0 };
 
 export const runSlice = createSlice({
   name: "run",
@@ -24,6 +26,9 @@ export const runSlice = createSlice({
     alarmChanged(state, action: PayloadAction<boolean>) {
       state.isAlarmPlaying = action.payload;
     },
+    controlPressed(state, action: PayloadAction<number>) {
+      state.lastPressedAt = action.payload;
+    },
   },
   selectors: {
     selectActiveRun: ({ current }): Run | null =>
@@ -31,5 +36,5 @@ export const runSlice = createSlice({
   },
 });
 
-export const { runChanged, alarmChanged } = runSlice.actions;
+export const { runChanged, alarmChanged, controlPressed } = runSlice.actions;
 export const { selectActiveRun } = runSlice.selectors;

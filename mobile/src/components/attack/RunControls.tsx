@@ -14,9 +14,11 @@ import { Button } from "../common/Button";
 import { IconButton } from "../common/IconButton";
 import { RUN_LABELS } from "./runLabels";
 import { StepButtons } from "./StepButtons";
+import { useDoubleTapGuard } from "./useDoubleTapGuard";
 
 export function RunControls({ run }: { run: Run }): ReactNode {
   const dispatch = useAppDispatch();
+  const guardPress = useDoubleTapGuard();
   const isPaused = run.phase === "running" && run.countdown.isPaused;
 
   return (
@@ -28,21 +30,21 @@ export function RunControls({ run }: { run: Run }): ReactNode {
           accessibilityLabel={`Undo: back to the previous ${RUN_LABELS[run.kind].block.toLowerCase()}`}
           variant="secondary"
           isDisabled={!run.previousCountdown}
-          onPress={() => dispatch(updateRun(reopenPreviousBlock))}
+          onPress={guardPress(() => dispatch(updateRun(reopenPreviousBlock)))}
           style={styles.undoButton}
         />
         <Button
           label={listPendingBlocks(run).length > 0 ? "Done" : "Finish"}
-          onPress={() => dispatch(endActiveBlock("done"))}
+          onPress={guardPress(() => dispatch(endActiveBlock("done")))}
           style={styles.mainButton}
         />
         <IconButton
           icon={isPaused ? "play" : "pause"}
           label={isPaused ? "Resume" : "Pause"}
           variant={isPaused ? "break" : "secondary"}
-          onPress={() =>
-            dispatch(updateRun((current, now) => setRunPaused(current, !isPaused, now)))
-          }
+          onPress={guardPress(() =>
+            dispatch(updateRun((current, now) => setRunPaused(current, !isPaused, now))),
+          )}
         />
       </View>
     </>

@@ -26,6 +26,7 @@ import { Card } from "../common/Card";
 import { Sheet } from "../common/Sheet";
 import { UserMascot } from "../common/UserMascot";
 import { StepButtons } from "./StepButtons";
+import { useDoubleTapGuard } from "./useDoubleTapGuard";
 
 function getPromptTexts(run: Run): { title: string; message: string } {
   const [nextBlock] = listPendingBlocks(run);
@@ -47,6 +48,7 @@ function getPromptTexts(run: Run): { title: string; message: string } {
 function PromptButtons({ run }: { run: Run }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const guardPress = useDoubleTapGuard();
 
   function answerWith(transition: RunTransition): void {
     if (dispatch(updateRun(transition))) navigation.navigate("Run");
@@ -62,7 +64,7 @@ function PromptButtons({ run }: { run: Run }): ReactNode {
       <Button
         label="Keep the plan I had"
         variant="secondary"
-        onPress={() => answerWith((current, now) => abortReplan(current, null, now))}
+        onPress={guardPress(() => answerWith((current, now) => abortReplan(current, null, now)))}
       />
     );
   }
@@ -73,14 +75,14 @@ function PromptButtons({ run }: { run: Run }): ReactNode {
           <Button
             label={`Add ${EXTRA_BLOCK_MINUTES} min`}
             variant="secondary"
-            onPress={() => answerWith(addExtraBlock)}
+            onPress={guardPress(() => answerWith(addExtraBlock))}
           />
         )}
-        <Button label="Finish" onPress={() => answerWith(finishOutOfTime)} />
+        <Button label="Finish" onPress={guardPress(() => answerWith(finishOutOfTime))} />
       </ButtonRow>
     );
   }
-  const doneButton = <Button label="Done" onPress={() => endBlock("done")} />;
+  const doneButton = <Button label="Done" onPress={guardPress(() => endBlock("done"))} />;
   return (
     <>
       {run.kind === "routine" ? (
@@ -90,14 +92,18 @@ function PromptButtons({ run }: { run: Run }): ReactNode {
         </>
       ) : (
         <ButtonRow>
-          <Button label="Not yet" variant="secondary" onPress={() => answerWith(missBlock)} />
+          <Button
+            label="Not yet"
+            variant="secondary"
+            onPress={guardPress(() => answerWith(missBlock))}
+          />
           {doneButton}
         </ButtonRow>
       )}
       <Button
         label="Stop here"
         variant="plain"
-        onPress={() => answerWith(cancelRun)}
+        onPress={guardPress(() => answerWith(cancelRun))}
         style={styles.stopButton}
       />
     </>

@@ -6,7 +6,7 @@ import { buildBlocks, RUN_START } from "../../../dev/testing/runs";
 import { playNewRoutine, replyToReplan } from "../../../dev/testing/runSteps";
 import { createSignedInPhone } from "../../../dev/testing/testPhone";
 import { ALARM_TIMEOUT_MS } from "../../domain/blocks";
-import { MINUTE_MS } from "../../domain/dates";
+import { MINUTE_MS, SECOND_MS } from "../../domain/dates";
 import { startAttack } from "../../store/run";
 
 const QUESTION = "Time's up for this block";
@@ -26,8 +26,15 @@ async function renderAttack(minutesList = [20, 20, 20]) {
   return phone;
 }
 
+/** A deliberate press, long enough after the previous one. */
+async function pressControl(name) {
+  await advanceClock(SECOND_MS);
+  await pressByRole("button", name);
+}
+
 async function answerPrompt(title, answer) {
   const sheet = await screen.findByLabelText(title);
+  await advanceClock(SECOND_MS);
   await userEvent.press(within(sheet).getByRole("button", { name: answer }));
 }
 
@@ -72,10 +79,10 @@ test.each([
 test("a failed replan can fail again and then succeed", async () => {
   const phone = await renderAttack();
   await missBlock();
-  await pressByRole("button", "Try again");
+  await pressControl("Try again");
   await screen.findByText("Your blocks stay as they were.");
   replyToReplan(phone, buildBlocks([30, 10]));
-  await pressByRole("button", "Try again");
+  await pressControl("Try again");
 
   await waitFor(() => expect(listBlocks(phone)).toEqual(["20 missed", "30 active", "10 pending"]));
 });
@@ -84,7 +91,7 @@ test("a slow replan can be left for the earlier plan", async () => {
   const phone = await renderAttack();
   replyToReplan(phone, null);
   await missBlock();
-  await pressByRole("button", "Keep the plan I had");
+  await pressControl("Keep the plan I had");
 
   expect(listBlocks(phone)).toEqual(["20 missed", "20 active", "20 pending"]);
 });
@@ -115,8 +122,8 @@ test("“Not yet” on the last block offers Finish", async () => {
 test("the summary offers to tick the task", async () => {
   const phone = await renderAttack([10, 10]);
   await pressByRole("button", "Open time-attack");
-  await pressByRole("button", "Done");
-  await pressByRole("button", "Finish");
+  await pressControl("Done");
+  await pressControl("Finish");
   expect(phone.listRows("tasks")).toMatchObject([{ done: false }]);
 
   await pressByRole("checkbox", "Tick off Outline the essay");
@@ -126,8 +133,8 @@ test("the summary offers to tick the task", async () => {
 test("Undo returns to a block that was ended early", async () => {
   const phone = await renderAttack();
   await pressByRole("button", "Open time-attack");
-  await pressByRole("button", "Done");
-  await pressByRole("button", /^Undo/);
+  await pressControl("Done");
+  await pressControl(/^Undo/);
 
   expect(listBlocks(phone)).toEqual(["20 active", "20 pending", "20 pending"]);
 });
@@ -136,7 +143,7 @@ test("stopping a run can be undone from its summary", async () => {
   const phone = await renderAttack();
   await pressByRole("button", "Open time-attack");
   await pressByRole("button", "Stop time-attack");
-  await pressByRole("button", "Keep going");
+  await pressControl("Keep going");
 
   expect(phone.listRows("attackRuns")).toMatchObject([{ status: "running", endedAt: null }]);
 });
@@ -170,12 +177,77 @@ test("the screen stays awake during a run, until an alarm goes unanswered", asyn
   expect(device.isScreenKeptAwake).toBe(false);
 });
 
+describe("a double tap", () => {
+  /** The second tap lands on the button that has taken the place of the first. */
+  async function doubleTap(firstName, secondName = firstName) {
+    await pressControl(firstName);
+    await pressByRole("button", secondName);
+  }
+
+  async function openAttack(minutesList) {
+    const phone = await renderAttack(minutesList);
+    await pressByRole("button", "Open time-attack");
+    return phone;
+  }
+
+  test("on Done completes one block", async () => {
+    const phone = await openAttack();
+    await doubleTap("Done");
+
+    expect(listBlocks(phone)).toEqual(["20 done", "20 active", "20 pending"]);
+  });
+
+  test("on Pause leaves the run paused", async () => {
+    const phone = await openAttack();
+    await doubleTap("Pause", "Resume");
+
+    expect(phone.getState().run.current.countdown.isPaused).toBe(true);
+  });
+
+  test("on the question's Done does not reach the Done under the sheet", async () => {
+    const phone = await openAttack();
+    await advanceClock(20 * MINUTE_MS);
+    await answerPrompt(QUESTION, "Done");
+    await pressByRole("button", "Done");
+
+    expect(listBlocks(phone)).toEqual(["20 done", "20 active", "20 pending"]);
+  });
+
+  test("on “Not yet” does not give up the replan", async () => {
+    const phone = await renderAttack();
+    replyToReplan(phone, null);
+    await advanceClock(20 * MINUTE_MS);
+    await screen.findByText(QUESTION);
+    await doubleTap("Not yet", "Keep the plan I had");
+
+    expect(phone.getState().run.current.phase).toBe("replanning");
+  });
+
+  test("on the last block's “Not yet” adds no time", async () => {
+    const phone = await openAttack([20, 20]);
+    await pressControl("Done");
+    await advanceClock(21 * MINUTE_MS);
+    await screen.findByText(QUESTION);
+    await doubleTap("Not yet", "Add 10 min");
+
+    expect(listBlocks(phone)).toEqual(["20 done", "20 missed"]);
+  });
+
+  test("on Start does not complete the first block", async () => {
+    const phone = await openAttack();
+    await pressByRole("button", "Done");
+
+    expect(listBlocks(phone)).toEqual(["20 active", "20 pending", "20 pending"]);
+  });
+});
+
 describe("the routine player", () => {
   async function openPlayer() {
     const phone = await createSignedInPhone();
     playNewRoutine(phone, [1, 10, 5]);
     await renderApp(phone);
     await pressByRole("button", "Open routine");
+    return phone;
   }
 
   test("shows the current step and the next, and no later one", async () => {
@@ -188,16 +260,32 @@ describe("the routine player", () => {
 
   test("moves the finish time on “+1 min”", async () => {
     await openPlayer();
-    await pressByRole("button", "+1 min");
+    await pressControl("+1 min");
 
     expect(screen.getByText("Done by 9:17")).toBeOnTheScreen();
   });
 
+  test("adds a minute for each quick tap on “+1 min”", async () => {
+    await openPlayer();
+    await pressControl("+1 min");
+    await pressByRole("button", "+1 min");
+
+    expect(screen.getByText("Done by 9:18")).toBeOnTheScreen();
+  });
+
+  test("skips one step on a double tap", async () => {
+    const phone = await openPlayer();
+    await pressControl("Skip");
+    await pressByRole("button", "Skip");
+
+    expect(listBlocks(phone)).toEqual(["1 missed", "10 active", "5 pending"]);
+  });
+
   test("offers a photo at the end", async () => {
     await openPlayer();
-    await pressByRole("button", "Done");
-    await pressByRole("button", "Skip");
-    await pressByRole("button", "Finish");
+    await pressControl("Done");
+    await pressControl("Skip");
+    await pressControl("Finish");
 
     expect(
       await screen.findByRole("button", { name: "Add photo/video: Morning" }),
