@@ -14,6 +14,7 @@ import {
   parseReplanReply,
   retryReplan,
   splitEqually,
+  stopRun,
 } from "./attack";
 import { advanceRun, endBlock, getRunElapsedMs, isBlockEnded, sumMinutes } from "./blocks";
 import { getEndsAt, getRemainingMs } from "./countdown";
@@ -168,4 +169,13 @@ test.each([
   const run = missLastBlock(minutesList);
 
   expect(addExtraBlock(run, RUN_START)).toBe(run);
+});
+
+test.each([
+  ["running", buildRun(), "cancelled"],
+  ["asking", expireBlock(buildRun()), "cancelled"],
+  ["replanning", missFirstBlock(), "cancelled"],
+  ["out of time", missLastBlock([10, 10]), "finished"],
+])("stopping a run that is %s ends it", (_name, run, expectedPhase) => {
+  expect(stopRun(run, RUN_START + 20 * MINUTE_MS).phase).toBe(expectedPhase);
 });

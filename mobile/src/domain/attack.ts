@@ -5,6 +5,7 @@ import type { AttackBlock, AttackRun, ReplanRequest } from "../api/generated";
 import {
   type Block,
   type BlockDraft,
+  cancelRun,
   endRun,
   getCurrentLabel,
   isBlockEnded,
@@ -169,6 +170,12 @@ export function addExtraBlock(run: Run, now: number): Run {
 
 export function finishOutOfTime(run: Run, now: number): Run {
   return run.phase === "outOfTime" ? endRun(run, "finished", now) : run;
+}
+
+/** Ends a run in any phase. One that is out of time has no block left to cancel, so it finishes. */
+export function stopRun(run: Run, now: number): Run {
+  if (run.phase === "outOfTime") return finishOutOfTime(run, now);
+  return cancelRun(abortReplan(run, null, now), now);
 }
 
 export function buildRunRow(run: Run): Omit<AttackRun, "updatedAt"> {

@@ -1,14 +1,23 @@
 import { getAuthHeaders, type TokenRefusal } from "../api/client";
 import { type AuthSession, deleteMe, signOut as revokeToken } from "../api/generated";
 import { authStatusValue, readUser } from "../database/account";
+import { countUnsyncedMedia } from "../database/mediaQueue";
 import { putRows } from "../database/rows";
 import { clearDatabase, compactDatabase } from "../database/schema";
+import { stopRun } from "../domain/attack";
+import { SECOND_MS } from "../domain/dates";
 import { reportedTimeZoneValue } from "../sync/timeZone";
 import { authStatusChanged } from "./authSlice";
 import { accountCleared } from "./events";
 import { messageChanged } from "./interfaceSlice";
-import { requestSync } from "./sync";
+import type { RootState } from "./rootReducer";
+import { updateRun } from "./run";
+import { selectActiveRun } from "./runSlice";
+import { requestSync, requestSyncWithTimeout } from "./sync";
+import { stopSession } from "./timer";
 import type { AppThunk } from "./types";
+
+const SIGN_OUT_SYNC_TIMEOUT_MS = 10 * SECOND_MS;
 
 /**
  * Removes what an account leaves besides its rows. It also runs on every signed-out launch,
@@ -56,6 +65,22 @@ export function completeSignIn({ token, user }: AuthSession): AppThunk<Promise<v
     });
     queryClient.removeQueries();
     dispatch(authStatusChanged("signedIn"));
+  };
+}
+
+/** True during a focus session or a run, whose result is stored only when it ends. */
+export function selectHasActiveClock(state: RootState): boolean {
+  return state.timer.current.phase === "focus" || selectActiveRun(state) !== null;
+}
+
+/** Ends the session or the run, and syncs. Resolves to whether `signOut` would now lose nothing. */
+export function prepareSignOut(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { services }) => {
+    dispatch(stopSession());
+    dispatch(updateRun(stopRun));
+    await dispatch(requestSyncWithTimeout(SIGN_OUT_SYNC_TIMEOUT_MS));
+    const unsyncedCount = getState().outbox.entries.length + countUnsyncedMedia(services.database);
+    return unsyncedCount === 0 && !selectHasActiveClock(getState());
   };
 }
 

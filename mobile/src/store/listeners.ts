@@ -1,6 +1,7 @@
 import { addLevelListeners } from "./level";
 import { addMediaListeners } from "./mediaSync";
 import { addNotificationListeners } from "./notifications";
+import { addOrphanedRunListeners } from "./orphanedRuns";
 import { addPermissionListeners } from "./permissions";
 import { addPushListeners } from "./push";
 import { addQueryListeners } from "./queries";
@@ -19,6 +20,7 @@ export function addListeners(startListening: StartListening): void {
   addTimerListeners(startListening);
   addRunListeners(startListening);
   addRunAlarmListeners(startListening);
+  addOrphanedRunListeners(startListening);
   addLevelListeners(startListening);
   addNotificationListeners(startListening);
 }

@@ -1,6 +1,7 @@
 import { buildBlocks, RUN_START } from "../../dev/testing/runs";
 import { playNewRoutine } from "../../dev/testing/runSteps";
 import { createSignedInPhone } from "../../dev/testing/testPhone";
+import { reconnectPhones } from "../../dev/testing/twoPhones";
 import { applyReplan, missBlock } from "../domain/attack";
 import { ALARM_TIMEOUT_MS, cancelRun } from "../domain/blocks";
 import { MINUTE_MS } from "../domain/dates";
@@ -138,6 +139,56 @@ describe("a time-attack's rows", () => {
     expect(phone.dispatch(startSlides())).toBe(false);
     expect(phone.listRows("attackRuns")).toEqual([]);
     expect(getRun(phone)).toBeNull();
+  });
+});
+
+describe("a run that its phone never ended", () => {
+  const DAY_MINUTES = 24 * 60;
+
+  test("is cancelled at a sign-in a day after an offline sign-out", async () => {
+    const phone = await createRunningPhone();
+    await phone.runSync();
+    phone.services.connectivity.setOnline(false);
+    await phone.dispatch(signOut());
+    await advanceMinutes(DAY_MINUTES + 1);
+    phone.services.connectivity.setOnline(true);
+    await phone.signIn();
+    await phone.runSync();
+
+    expect(phone.api.listRows("attackRuns")).toMatchObject([{ status: "cancelled" }]);
+    expect(listBlockRows(phone).map(block => block.state)).not.toContain("active");
+  });
+
+  test("is cancelled by a launch of another phone a day later", async () => {
+    const phone = await createRunningPhone();
+    await phone.runSync();
+    phone.terminateApp();
+    const secondPhone = await createSignedInPhone({ api: phone.api });
+    await advanceMinutes(DAY_MINUTES + 1);
+    secondPhone.relaunchApp();
+
+    expect(secondPhone.listRows("attackRuns")).toMatchObject([{ status: "cancelled" }]);
+  });
+
+  test("stays running on its own phone", async () => {
+    const phone = await createRunningPhone();
+    await advanceMinutes(DAY_MINUTES + 1);
+    phone.relaunchApp();
+
+    expect(phone.listRows("attackRuns")).toMatchObject([{ status: "running" }]);
+  });
+
+  test("takes the end that its phone had yet to sync", async () => {
+    const phone = await createRunningPhone();
+    await phone.runSync();
+    phone.services.connectivity.setOnline(false);
+    await advanceMinutes(5);
+    for (let index = 0; index < 3; index++) phone.dispatch(endActiveBlock("done"));
+    await advanceMinutes(DAY_MINUTES);
+    const secondPhone = await createSignedInPhone({ api: phone.api });
+    await reconnectPhones([secondPhone, phone]);
+
+    expect(secondPhone.listRows("attackRuns")).toMatchObject([{ status: "finished" }]);
   });
 });
 

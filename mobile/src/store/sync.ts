@@ -36,6 +36,18 @@ export function requestSync(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { syncLoop }) => syncLoop.requestRun();
 }
 
+/** Like `requestSync`, but resolves after `timeoutMs` at the latest. The sync itself goes on. */
+export function requestSyncWithTimeout(timeoutMs: number): AppThunk<Promise<void>> {
+  return dispatch =>
+    new Promise(resolve => {
+      const timeout = setTimeout(resolve, timeoutMs);
+      void dispatch(requestSync()).then(() => {
+        clearTimeout(timeout);
+        resolve();
+      });
+    });
+}
+
 function publishOutcome({ changedCollections, refusedCount }: SyncOutcome): AppThunk {
   return (dispatch, _getState, { services }) => {
     dispatch(outboxLoaded(readOutbox(services.database)));

@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { formatCount } from "../../domain/format";
-import { useAppDispatch } from "../../hooks/useStore";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { useUnsyncedCount } from "../../hooks/useUnsyncedCount";
-import { signOut } from "../../store/auth";
+import { prepareSignOut, selectHasActiveClock, signOut } from "../../store/auth";
+import { useDoubleTapGuard } from "../attack/useDoubleTapGuard";
 import { ConfirmDialog } from "../common/ConfirmDialog";
 
 interface SignOutDialogProps {
@@ -11,28 +12,57 @@ interface SignOutDialogProps {
   onClose(): void;
 }
 
+function getTexts(
+  isStoppingClock: boolean,
+  unsyncedCount: number,
+): { message: string; confirmLabel: string } {
+  if (isStoppingClock) {
+    return {
+      message: "You have a timer going. We'll stop it and save what you've done so far.",
+      confirmLabel: "Stop and sign out",
+    };
+  }
+  if (unsyncedCount > 0) {
+    return {
+      message: `You'd lose ${formatCount(unsyncedCount, "unsynced change")} on this phone. To keep your work, let it sync first.`,
+      confirmLabel: "Sign out anyway",
+    };
+  }
+  return {
+    message:
+      "Everything is saved to your account. Timers and reminders stop on this phone until you sign in again.",
+    confirmLabel: "Sign out now",
+  };
+}
+
+/** Stops an active clock first. If anything is unsynced after that, it stays open and asks again. */
 export function SignOutDialog({ isVisible, onClose }: SignOutDialogProps): ReactNode {
   const dispatch = useAppDispatch();
   const unsyncedCount = useUnsyncedCount();
-  const isLosingChanges = unsyncedCount > 0;
+  const hasActiveClock = useAppSelector(selectHasActiveClock);
+  const guardPress = useDoubleTapGuard();
+  const [isSaving, setIsSaving] = useState(false);
+  const isStoppingClock = hasActiveClock || isSaving;
 
-  function confirmSignOut(): void {
+  async function confirmSignOut(): Promise<void> {
+    if (hasActiveClock) {
+      setIsSaving(true);
+      const isSaved = await dispatch(prepareSignOut());
+      setIsSaving(false);
+      if (!isSaved) return;
+    }
     onClose();
-    void dispatch(signOut());
+    await dispatch(signOut());
   }
 
   return (
     <ConfirmDialog
+      {...getTexts(isStoppingClock, unsyncedCount)}
       isVisible={isVisible}
       title="Sign out?"
-      message={
-        isLosingChanges
-          ? `You'd lose ${formatCount(unsyncedCount, "unsynced change")} on this phone. To keep your work, let it sync first.`
-          : "Everything is saved to your account. Timers and reminders stop on this phone until you sign in again."
-      }
-      confirmLabel={isLosingChanges ? "Sign out anyway" : "Sign out now"}
-      isDestructive={isLosingChanges}
-      onConfirm={confirmSignOut}
+      isDestructive={!isStoppingClock && unsyncedCount > 0}
+      isLoading={isSaving}
+      onConfirm={guardPress(() => void confirmSignOut())}
       onCancel={onClose}
     />
   );

@@ -5,10 +5,10 @@ import type { ApiClient } from "../../api/client";
 import type { AuthSession } from "../../api/generated";
 import { formatCount } from "../../domain/format";
 import { type AccountRequest, useAccountRequest } from "../../hooks/useAccountRequest";
-import { useAppDispatch } from "../../hooks/useStore";
+import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { useUnsyncedCount } from "../../hooks/useUnsyncedCount";
 import { useUser } from "../../hooks/useUser";
-import { completeSignIn } from "../../store/auth";
+import { completeSignIn, selectHasActiveClock } from "../../store/auth";
 import { ConfirmDialog } from "../common/ConfirmDialog";
 
 interface Authentication<Input> extends AccountRequest<Input> {
@@ -18,7 +18,7 @@ interface Authentication<Input> extends AccountRequest<Input> {
 
 /**
  * Requests a session and signs in with it. Another user's sign-in clears the phone, so it asks
- * first when an expired session has left unsynced changes.
+ * first when an expired session has left unsynced changes. An active clock counts as one.
  */
 export function useAuthentication<Input extends { email: string }>(
   requestSession: (input: Input, client: ApiClient) => Promise<{ data: AuthSession }>,
@@ -26,7 +26,8 @@ export function useAuthentication<Input extends { email: string }>(
 ): Authentication<Input> {
   const dispatch = useAppDispatch();
   const storedEmail = useUser()?.authSubject;
-  const unsyncedCount = useUnsyncedCount();
+  const hasActiveClock = useAppSelector(selectHasActiveClock);
+  const unsyncedCount = useUnsyncedCount() + (hasActiveClock ? 1 : 0);
   const [unconfirmedInput, setUnconfirmedInput] = useState<Input | null>(null);
   const request = useAccountRequest<Input>({
     async sendRequest(input, client) {
