@@ -1,5 +1,5 @@
 import type { ReminderFire } from "../api/generated";
-import type { Change } from "../database/changes";
+import { type Change, clockOffsetValue } from "../database/changes";
 import { defineLocalValue } from "../database/localValue";
 import { readRelevantFires, readReminders } from "../database/reminders";
 import { getRow } from "../database/rows";
@@ -10,6 +10,7 @@ import {
   MAX_ZONE_DIFFERENCE_MS,
 } from "../domain/reminders/advanceFires";
 import { confirmFire, snoozeFire } from "../domain/reminders/fires";
+import { correctFutureStart } from "../domain/reminders/scheduleStart";
 import type { Reminder } from "../domain/reminders/types";
 import type { GeofenceEvent } from "../services/geofence";
 import { commitChanges } from "./commit";
@@ -34,12 +35,27 @@ interface RecordedFires {
   isStored: boolean;
 }
 
+/** Returns every reminder, with a valid start even when the correction cannot be stored. */
+function correctScheduleStarts(now: number): AppThunk<Reminder[]> {
+  return (dispatch, _getState, { services: { database } }) => {
+    // A start that is ahead of a slow phone's clock, but not of the server's, is valid.
+    const latestNow = now + Math.max(0, clockOffsetValue.read(database));
+    const storedReminders = readReminders(database);
+    const reminders = storedReminders.map(reminder => correctFutureStart(reminder, latestNow));
+    const changes = reminders
+      .filter(reminder => !storedReminders.includes(reminder))
+      .map<Change>(row => ({ collection: "reminders", row, isBackdated: true }));
+    if (changes.length > 0) dispatch(commitChanges(changes));
+    return reminders;
+  };
+}
+
 /** Stores the fires that have started or expired since the previous call. */
 export function recordFires(options: RecordOptions): AppThunk<RecordedFires> {
   return (dispatch, getState, { services: { database, device } }) => {
     const { now, geofenceEvents } = options;
     const { timeZone } = getState().device.calendar;
-    const reminders = readReminders(database);
+    const reminders = dispatch(correctScheduleStarts(now));
     const checkpoint = checkpointValue.read(database) ?? {
       checkedAt: now,
       timeZone,

@@ -5,7 +5,7 @@ import { createFire, getScheduleStart, type Interval, listOccurrences } from "./
 import { type Fire, isTimeReminder, type Reminder, type TimeReminder } from "./types";
 
 /** The longest life of a fire without a snooze: 6 intervals of 60 minutes. */
-const MAX_FIRE_DURATION_MS = 6 * HOUR_MS;
+export const MAX_FIRE_DURATION_MS = 6 * HOUR_MS;
 const MAX_BACKFILL_MS = 90 * 24 * HOUR_MS;
 /** UTC+14 minus UTC-12. */
 export const MAX_ZONE_DIFFERENCE_MS = 26 * HOUR_MS;
@@ -52,12 +52,16 @@ export function getBackfillStart(checkpoint: FireCheckpoint, now: number): numbe
   return Math.max(start, now - MAX_BACKFILL_MS);
 }
 
-/** Reaches back past the checkpoint for a new schedule, which a sync can deliver in mid-fire. */
+/**
+ * Reaches back past the checkpoint for a new schedule, which a sync can deliver in mid-fire, and
+ * after the clock was set back, when the checkpoint does not tell what is due.
+ */
 function getUncheckedInterval(reminder: Reminder, { checkpoint, now }: FireState): Interval {
   const backfillStart = getBackfillStart(checkpoint, now);
-  const isKnown = checkpoint.scheduleKeys.includes(getScheduleKey(reminder));
+  const isChecked =
+    checkpoint.checkedAt <= now && checkpoint.scheduleKeys.includes(getScheduleKey(reminder));
   return {
-    after: isKnown ? Math.max(backfillStart, checkpoint.checkedAt) : backfillStart,
+    after: isChecked ? Math.max(backfillStart, checkpoint.checkedAt) : backfillStart,
     until: now,
   };
 }
