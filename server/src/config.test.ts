@@ -13,6 +13,11 @@ test("an empty variable counts as unset", () => {
   assert.equal(readConfig({ ...REQUIRED, SMTP_URL: "" }).SMTP_URL, undefined);
 });
 
+test("RESTORED_AT is converted to UTC", () => {
+  const { RESTORED_AT } = readConfig({ ...REQUIRED, RESTORED_AT: "2025-01-13T10:00:00+01:00" });
+  assert.equal(RESTORED_AT, "2025-01-13T09:00:00.000Z");
+});
+
 test("one line names every missing variable", () => {
   assert.throws(() => readConfig({}), {
     message: /^[^\n]*DATABASE_URL[^\n]*MEDIA_DIRECTORY[^\n]*$/,
@@ -22,6 +27,8 @@ test("one line names every missing variable", () => {
 for (const [variables, expectedName] of [
   [{ PORT: "70000" }, "PORT"],
   [{ TRUST_PROXY: "true" }, "TRUST_PROXY"],
+  [{ RESTORED_AT: "yesterday" }, "RESTORED_AT"],
+  [{ RESTORED_AT: "2999-01-01T00:00:00Z" }, "RESTORED_AT"],
   [{ AI_BASE_URL: "http://localhost:8080/v1" }, "AI_MODEL"],
   [{ SMTP_URL: "smtps://mail.example.com" }, "MAIL_FROM"],
 ]) {

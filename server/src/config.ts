@@ -21,6 +21,12 @@ const configSchema = databaseSchema
       .min(0)
       .default(0),
     REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(DEFAULT_LIMITS.requestsPerMinute),
+    RESTORED_AT: z.iso
+      .datetime({ offset: true, error: "must be an instant such as 2027-01-11T09:00:00Z" })
+      // Phones ignore an instant before the last one they saw, so a future one would hide restores.
+      .refine(instant => Date.parse(instant) <= Date.now(), "must not be in the future")
+      .transform(instant => new Date(instant).toISOString())
+      .optional(),
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
     AI_BASE_URL: z.url({ protocol: /^https?$/, error: "must be an http(s):// URL" }).optional(),
     AI_MODEL: z.string().optional(),

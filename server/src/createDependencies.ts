@@ -19,6 +19,7 @@ export function createDependencies(
     limits: { ...DEFAULT_LIMITS, requestsPerMinute: config.REQUESTS_PER_MINUTE },
     mediaDirectory: config.MEDIA_DIRECTORY,
     trustedProxyCount: config.TRUST_PROXY,
+    restoredAt: config.RESTORED_AT,
     languageModel:
       baseUrl && model ? createChatCompletionsModel({ baseUrl, model, apiKey }) : undefined,
     mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer(SMTP_URL, MAIL_FROM) : undefined,

@@ -13,6 +13,8 @@ export interface AppDependencies {
   limits: Limits;
   mediaDirectory: string;
   trustedProxyCount: number;
+  /** When the database was last restored from a backup. Sync passes it on to the phones. */
+  restoredAt?: string;
   /** Without one, the AI routes answer 503. */
   languageModel?: LanguageModel;
   /** Without one, password reset is not offered. */

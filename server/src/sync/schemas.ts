@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { uuidSchema } from "../schemas/primitives.js";
+import { instantSchema, uuidSchema } from "../schemas/primitives.js";
 import { tombstoneSchema } from "../schemas/rows.js";
 import { collections, usersCollection } from "./collections.js";
 
@@ -55,6 +55,10 @@ export const syncResponseSchema = z
     hasMore: z.boolean(),
     changes: syncChangesSchema,
     rejectedChanges: z.array(rejectedChangeSchema),
+    restoredAt: instantSchema.optional().meta({
+      description:
+        "When the database was last restored from a backup. A client that sees a later value than before sends all of its rows again.",
+    }),
   })
   .meta({ id: "SyncResponse" });
 

@@ -150,6 +150,13 @@ test("a cursor ahead of the server is reset, so that later rows are pulled", asy
   assert.equal((await client.sync({}, Number.MAX_SAFE_INTEGER)).syncCursor, syncCursor);
 });
 
+test("a server whose database was restored says when", async context => {
+  const restoredAt = "2025-01-13T09:00:00.000Z";
+  const restoredServer = await startTestServer({ storage: server.storage, restoredAt });
+  context.after(() => restoredServer.stop());
+  assert.equal((await (await restoredServer.signUp()).sync()).restoredAt, restoredAt);
+});
+
 test("a request with over 500 changes is refused as a whole", async () => {
   const client = await server.signUp();
   const changes = { tasks: buildRows(500, buildTask), focusSessions: [buildFocusSession()] };

@@ -33,5 +33,6 @@ export async function syncChanges(
   }
 
   const pull = await pullChanges(dependencies.pool, auth.userId, clientCursor, latestCursor);
-  return { ...pull, rejectedChanges: pushes.flatMap(push => push.rejectedChanges) };
+  const rejectedChanges = pushes.flatMap(push => push.rejectedChanges);
+  return { ...pull, rejectedChanges, restoredAt: dependencies.restoredAt };
 }

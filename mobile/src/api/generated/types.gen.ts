@@ -91,6 +91,10 @@ export type SyncResponse = {
     hasMore: boolean;
     changes: SyncChanges;
     rejectedChanges: Array<RejectedChange>;
+    /**
+     * When the database was last restored from a backup. A client that sees a later value than before sends all of its rows again.
+     */
+    restoredAt?: string;
 };
 
 export type SyncChanges = {

@@ -323,7 +323,8 @@ export const zSyncResponse = z.object({
     syncCursor: z.int().gte(0),
     hasMore: z.boolean(),
     changes: zSyncChanges,
-    rejectedChanges: z.array(zRejectedChange)
+    rejectedChanges: z.array(zRejectedChange),
+    restoredAt: z.iso.datetime().optional()
 });
 
 export const zSyncRequest = z.object({
