@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
-import { type Account, generateCredentials, signIn } from "./support/account";
+import type { RejectedChange } from "../mobile/src/api/generated";
+import { type Account, generateCredentials, SAMPLE_LOGIN, signIn } from "./support/account";
 import {
   getButton,
   getField,
@@ -133,6 +134,24 @@ test("A change waits out an expired session", async ({ page, account }) => {
   await submitSignIn(page, account);
 
   await expect.poll(() => account.getRows("users")).toMatchObject([{ breakMinutes: 6 }]);
+});
+
+test("The server finds no invalid row among those that a restore makes a phone resend", async ({
+  page,
+}) => {
+  await launchApp(page, { account: SAMPLE_LOGIN });
+  const rejectedChanges: RejectedChange[] = [];
+  await page.route("**/v1/sync", async route => {
+    const response = await route.fetch();
+    const reply = await response.json();
+    rejectedChanges.push(...reply.rejectedChanges);
+    await route.fulfill({ response, json: { ...reply, restoredAt: "2020-01-06T08:00:00.000Z" } });
+  });
+
+  await syncApp(page);
+  await page.unrouteAll({ behavior: "wait" });
+
+  expect(new Set(rejectedChanges.map(({ code }) => code))).toEqual(new Set(["stale"]));
 });
 
 test("The export is an archive with the account's media", async ({ page, account }) => {

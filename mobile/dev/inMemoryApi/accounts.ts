@@ -13,6 +13,8 @@ export interface Account {
   password: string;
   isDeleted: boolean;
   latestSyncCursor: number;
+  /** When `records` were last restored from a backup. */
+  restoredAt?: string;
   /** By "collection/id". */
   records: Map<string, RowRecord>;
 }

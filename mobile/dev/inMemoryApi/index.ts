@@ -1,7 +1,8 @@
 import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from "axios";
 
 import type { Collection, StoredRow } from "../../src/database/collections";
-import { listRows } from "./accounts";
+import { toInstant } from "../../src/domain/dates";
+import { type Account, listRows } from "./accounts";
 import { aiRoutes } from "./aiRoutes";
 import { albumRoutes } from "./albumRoutes";
 import { createAuthService } from "./authService";
@@ -24,6 +25,8 @@ export interface InMemoryApi {
   /** The rows of every account, tombstones included. */
   listRows(collection: Collection): StoredRow[];
   expireTokens(): void;
+  /** Backs up the rows of every account. Returns a function that restores them, as an operator does. */
+  createBackup(): () => void;
 }
 
 const ID_PATTERN = /[0-9a-f-]{36}/;
@@ -49,6 +52,18 @@ export function createInMemoryApi(): InMemoryApi {
   };
   const requests: ApiRequest[] = [];
   let interceptor: Interceptor | null = null;
+
+  const listAccounts = (): Account[] => [...new Set(auth.accountsByToken.values())];
+
+  function createBackup(): () => void {
+    const backups = listAccounts().map(account => ({ account, records: [...account.records] }));
+    return () => {
+      for (const { account, records } of backups) {
+        account.records = new Map(records);
+        account.restoredAt = toInstant(Date.now());
+      }
+    };
+  }
 
   function handleRequest(request: ApiRequest): ApiReply {
     const publicHandler = auth.publicRoutes[request.route];
@@ -83,8 +98,8 @@ export function createInMemoryApi(): InMemoryApi {
     interceptRequests: nextInterceptor => {
       interceptor = nextInterceptor;
     },
-    listRows: collection =>
-      [...new Set(auth.accountsByToken.values())].flatMap(account => listRows(account, collection)),
+    listRows: collection => listAccounts().flatMap(account => listRows(account, collection)),
     expireTokens: () => auth.accountsByToken.clear(),
+    createBackup,
   };
 }

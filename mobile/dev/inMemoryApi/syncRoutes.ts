@@ -100,6 +100,7 @@ export const syncRoutes: Routes = {
         return code ? [{ collection, id: row.id, code, storedRow }] : [];
       }),
     );
-    return { status: 200, body: { ...pullRows(account, syncCursor), rejectedChanges } };
+    const { restoredAt } = account;
+    return { status: 200, body: { ...pullRows(account, syncCursor), rejectedChanges, restoredAt } };
   },
 };

@@ -48,3 +48,7 @@ export const TABLE_NAMES: Record<Collection, string> = {
 };
 
 export const COLLECTIONS = Object.keys(TABLE_NAMES) as Collection[];
+
+export const WRITABLE_COLLECTIONS = COLLECTIONS.filter(
+  collection => collection !== "insights" && collection !== "albumItems",
+);

@@ -44,6 +44,15 @@ export function enqueueDeletion(database: Database, id: string): void {
   database.executeStatement("DELETE FROM local_thumbnails WHERE id = ?", [id]);
 }
 
+/** Turns each tombstone back into a queued deletion, which a tombstone would settle at once. */
+export function requeueDeletions(database: Database): void {
+  const tombstones = database.selectAll<{ id: string }>(
+    "SELECT id FROM album_items WHERE is_deleted",
+  );
+  for (const { id } of tombstones) enqueueDeletion(database, id);
+  database.executeStatement("DELETE FROM album_items WHERE is_deleted");
+}
+
 export function dequeueDeletion(database: Database, id: string): void {
   database.executeStatement("DELETE FROM media_queue WHERE id = ? AND NOT is_upload", [id]);
 }

@@ -1,5 +1,5 @@
 import type { Database } from "../services/database";
-import type { WritableCollection } from "./collections";
+import { TABLE_NAMES, WRITABLE_COLLECTIONS, type WritableCollection } from "./collections";
 
 /** Marks a row as not yet accepted by the server. Each edit gives the entry a new revision. */
 export interface OutboxEntry {
@@ -16,6 +16,17 @@ export function readOutbox(database: Database): OutboxEntry[] {
 export function enqueueRow(database: Database, collection: WritableCollection, id: string): void {
   const sql = "INSERT OR REPLACE INTO outbox (collection, id) VALUES (?, ?)";
   database.executeStatement(sql, [collection, id]);
+}
+
+/** Tombstones go first, so that they free their slots of a limit before live rows need them. */
+export function enqueueAllRows(database: Database): void {
+  for (const collection of WRITABLE_COLLECTIONS) {
+    database.executeStatement(
+      `INSERT OR REPLACE INTO outbox (collection, id)
+       SELECT ?, id FROM ${TABLE_NAMES[collection]} ORDER BY is_deleted DESC`,
+      [collection],
+    );
+  }
 }
 
 /** A row that was edited since `entries` were read has a new revision, so it stays queued. */

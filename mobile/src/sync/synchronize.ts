@@ -6,6 +6,7 @@ import type { StoredRow } from "../database/collections";
 import { type OutboxEntry, readOutbox } from "../database/outbox";
 import { getStoredRow } from "../database/rows";
 import type { Database } from "../services/database";
+import { isNewRestore, startRestoreRecovery } from "./restoreRecovery";
 import { dropRefusedChange, storeSyncReply, syncCursorValue, type SyncOutcome } from "./syncReply";
 import { throwIfAborted } from "./throwIfAborted";
 
@@ -47,6 +48,14 @@ async function exchangeChanges(context: SyncContext, entries: OutboxEntry[]): Pr
   const response = await syncChanges({ client: api, body, signal });
   throwIfAborted(signal);
   storeClockOffset(database, String(response.headers.date));
+
+  const { restoredAt } = response.data;
+  if (restoredAt && isNewRestore(database, restoredAt)) {
+    // The reply is discarded, since its rows and rejections come from data that is out of date.
+    startRestoreRecovery(database, restoredAt);
+    context.onStored({ changedCollections: ["albumItems"], refusedCount: 0 });
+    return true;
+  }
   context.onStored(storeSyncReply(database, entries, response.data));
   return response.data.hasMore;
 }
