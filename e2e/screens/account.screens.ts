@@ -78,6 +78,15 @@ test("Me", async ({ page }) => {
   }
 });
 
+test("signing out during focus", async ({ page, account }) => {
+  await launchApp(page, { account });
+  await getButton(page, "Start").click();
+  await openTab(page, "Me");
+  await getButton(page, "Sign out").click();
+  await expect(getButton(page, "Stop and sign out")).toBeVisible();
+  await captureScreen(page, "account-sign-out-during-focus");
+});
+
 test("Me with unsynced changes", async ({ page }) => {
   const account = await createAccount("A display name that is long enough to wrap twice");
   await launchApp(page, { account });
