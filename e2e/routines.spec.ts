@@ -31,7 +31,7 @@ test("a routine from a template is played, gets a photo, and returns the next da
   await pressRunControl(page, "Done");
   await pressRunControl(page, "Done");
   await pressRunControl(page, "Finish");
-  await getButton(page, "All done").click();
+  await pressRunControl(page, "All done");
   await expect(getTask(page, TITLE)).toBeChecked();
 
   const fileChooser = page.waitForEvent("filechooser");

@@ -233,6 +233,23 @@ describe("a double tap", () => {
     expect(listBlocks(phone)).toEqual(["20 done", "20 missed"]);
   });
 
+  test("on Finish leaves the summary open", async () => {
+    await openAttack([20, 20]);
+    await pressControl("Done");
+    await doubleTap("Finish", "All done");
+
+    expect(screen.getByText("You beat the clock")).toBeOnTheScreen();
+  });
+
+  test("on “Stop here” does not reopen the run", async () => {
+    const phone = await openAttack();
+    await advanceClock(21 * MINUTE_MS);
+    await answerPrompt(QUESTION, "Stop here");
+    await pressByRole("button", "Keep going");
+
+    expect(phone.getState().run.current.phase).toBe("cancelled");
+  });
+
   test("on Start does not complete the first block", async () => {
     const phone = await openAttack();
     await pressByRole("button", "Done");

@@ -7,6 +7,7 @@ import { RunControls } from "../../components/attack/RunControls";
 import { RunDial } from "../../components/attack/RunDial";
 import { RUN_LABELS } from "../../components/attack/runLabels";
 import { RunSummary } from "../../components/attack/RunSummary";
+import { useDoubleTapGuard } from "../../components/attack/useDoubleTapGuard";
 import { Button } from "../../components/common/Button";
 import { ButtonRow } from "../../components/common/ButtonRow";
 import { IconButton } from "../../components/common/IconButton";
@@ -21,6 +22,7 @@ import { undoRunCancellation, updateRun } from "../../store/run";
 /** Leaving the screen does not stop the run: the Focus tab leads back to it. */
 export function RunScreen({ navigation }: RootScreenProps<"Run">): ReactNode {
   const dispatch = useAppDispatch();
+  const guardPress = useDoubleTapGuard();
   const run = useAppSelector(state => state.run.current);
   if (!run) return null;
   const { name } = RUN_LABELS[run.kind];
@@ -36,10 +38,10 @@ export function RunScreen({ navigation }: RootScreenProps<"Run">): ReactNode {
               <Button
                 label="Keep going"
                 variant="secondary"
-                onPress={() => dispatch(undoRunCancellation())}
+                onPress={guardPress(() => dispatch(undoRunCancellation()))}
               />
             )}
-            <Button label="All done" onPress={() => navigation.goBack()} />
+            <Button label="All done" onPress={guardPress(() => navigation.goBack())} />
           </ButtonRow>
         }>
         <RunSummary run={run} />
