@@ -51,6 +51,7 @@ export function createInMemoryApi(): InMemoryApi {
     ...albumRoutes,
   };
   const requests: ApiRequest[] = [];
+  let expiredTokens = new Set<string>();
   let interceptor: Interceptor | null = null;
 
   const listAccounts = (): Account[] => [...new Set(auth.accountsByToken.values())];
@@ -70,8 +71,9 @@ export function createInMemoryApi(): InMemoryApi {
     if (publicHandler) return publicHandler(request.body);
 
     const account = auth.accountsByToken.get(request.token ?? "");
-    if (!account) return createProblem(401, "unauthorized");
-    if (account.isDeleted) return createProblem(401, "account_deleted");
+    if (account?.isDeleted) return createProblem(401, "account_deleted");
+    if (!account || expiredTokens.has(request.token ?? ""))
+      return createProblem(401, "unauthorized");
 
     const handler = routes[request.route.replace(ID_PATTERN, "{id}")];
     const id = ID_PATTERN.exec(request.route)?.[0] ?? "";
@@ -99,7 +101,9 @@ export function createInMemoryApi(): InMemoryApi {
       interceptor = nextInterceptor;
     },
     listRows: collection => listAccounts().flatMap(account => listRows(account, collection)),
-    expireTokens: () => auth.accountsByToken.clear(),
+    expireTokens: () => {
+      expiredTokens = new Set(auth.accountsByToken.keys());
+    },
     createBackup,
   };
 }

@@ -64,6 +64,26 @@ describe("after the token expired", () => {
     expect(phone.api.listRows("tasks")).toEqual([]);
     expect(phone.listRows("tasks")).toEqual([]);
   });
+
+  test("a launch keeps the data of an account that still exists", async () => {
+    const phone = await createExpiredPhone();
+    phone.relaunchApp();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getAuthStatus(phone)).toBe("expired");
+    expect(phone.listRows("tasks")).toHaveLength(1);
+  });
+
+  test("a launch clears the phone once another phone has deleted the account", async () => {
+    const phone = await createExpiredPhone();
+    const otherPhone = await createSignedInPhone({ api: phone.api });
+    await otherPhone.dispatch(deleteAccount());
+    phone.relaunchApp();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getAuthStatus(phone)).toBe("signedOut");
+    expect(phone.listRows("tasks")).toEqual([]);
+  });
 });
 
 describe("signing out", () => {

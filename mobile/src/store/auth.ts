@@ -1,5 +1,7 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+
 import { getAuthHeaders, type TokenRefusal } from "../api/client";
-import { type AuthSession, deleteMe, signOut as revokeToken } from "../api/generated";
+import { type AuthSession, deleteMe, getMe, signOut as revokeToken } from "../api/generated";
 import { authStatusValue, readUser } from "../database/account";
 import { countUnsyncedMedia } from "../database/mediaQueue";
 import { putRows } from "../database/rows";
@@ -8,14 +10,15 @@ import { stopRun } from "../domain/attack";
 import { SECOND_MS } from "../domain/dates";
 import { reportedTimeZoneValue } from "../sync/timeZone";
 import { authStatusChanged } from "./authSlice";
-import { accountCleared } from "./events";
+import { connectivityChanged, foregroundChanged } from "./deviceSlice";
+import { accountCleared, appLaunched } from "./events";
 import { messageChanged } from "./interfaceSlice";
 import type { RootState } from "./rootReducer";
 import { updateRun } from "./run";
 import { selectActiveRun } from "./runSlice";
 import { requestSync, requestSyncWithTimeout } from "./sync";
 import { stopSession } from "./timer";
-import type { AppThunk } from "./types";
+import type { AppThunk, StartListening } from "./types";
 
 const SIGN_OUT_SYNC_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -103,7 +106,8 @@ export function signOut(): AppThunk<Promise<void>> {
 
 export function handleTokenRefusal(refusal: TokenRefusal): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
-    if (getState().auth.status !== "signedIn") return;
+    const { status } = getState().auth;
+    if (status === "signedOut" || (status === "expired" && refusal === "unauthorized")) return;
     void services.pushGateway.unregister().catch(() => undefined);
     if (refusal === "account_deleted") return dispatch(clearAccount());
 
@@ -124,4 +128,16 @@ export function deleteAccount(): AppThunk<Promise<void>> {
     }
     await dispatch(handleTokenRefusal("account_deleted"));
   };
+}
+
+export function addAuthListeners(startListening: StartListening): void {
+  // The server answers even an expired token with account_deleted, which clears the phone.
+  startListening({
+    matcher: isAnyOf(appLaunched, connectivityChanged, foregroundChanged),
+    effect: (_action, { getState, extra: { api } }) => {
+      const { auth, device } = getState();
+      if (auth.status !== "expired" || !device.isOnline) return;
+      void getMe({ client: api }).catch(() => undefined);
+    },
+  });
 }

@@ -1,3 +1,4 @@
+import { addAuthListeners } from "./auth";
 import { addLevelListeners } from "./level";
 import { addMediaListeners } from "./mediaSync";
 import { addNotificationListeners } from "./notifications";
@@ -12,6 +13,7 @@ import { addTimerListeners } from "./timer";
 import type { StartListening } from "./types";
 
 export function addListeners(startListening: StartListening): void {
+  addAuthListeners(startListening);
   addMediaListeners(startListening);
   addQueryListeners(startListening);
   addSyncListeners(startListening);
