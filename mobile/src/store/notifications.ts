@@ -10,7 +10,7 @@ import { pressedSourceChanged } from "./notificationsSlice";
 import { permissionRequested } from "./permissions";
 import { answerFire, type FireAnswer, recordFires } from "./reminderFires";
 import type { RootState } from "./rootReducer";
-import { requestSync } from "./sync";
+import { requestSyncWithTimeout } from "./sync";
 import { setSessionPaused } from "./timer";
 import type { AppThunk, StartListening } from "./types";
 
@@ -24,24 +24,13 @@ export function requestReconcile(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { notificationLoop }) => notificationLoop.requestRun();
 }
 
-function synchronizeWithTimeout(): AppThunk<Promise<void>> {
-  return dispatch =>
-    new Promise(resolve => {
-      const timeout = setTimeout(resolve, BACKGROUND_SYNC_TIMEOUT_MS);
-      void dispatch(requestSync()).then(() => {
-        clearTimeout(timeout);
-        resolve();
-      });
-    });
-}
-
 /** The system may suspend the app when this resolves, so it waits for the work of the listeners. */
 function finishSystemEvent(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     await dispatch(requestReconcile());
     if (getState().device.isInForeground) return;
     // Sends an answer to the other phones, and stops the repeats that one of them has answered.
-    await dispatch(synchronizeWithTimeout());
+    await dispatch(requestSyncWithTimeout(BACKGROUND_SYNC_TIMEOUT_MS));
     await dispatch(requestReconcile());
   };
 }
