@@ -32,6 +32,11 @@
         }
       }
 
+      /* A phone detaches the tabs that are not selected. A browser would draw all five. */
+      [style*="z-index: -1"] > [aria-hidden="true"] {
+        content-visibility: hidden;
+      }
+
       /* Set by fontScale.ts. */
       [data-scaled-text] {
         font-size: var(--font-size) !important;
