@@ -1,7 +1,14 @@
 import fc from "fast-check";
 import moment from "moment-timezone";
 
-import { addDays, getTimestamp, getWeekday } from "./dates";
+import {
+  addDays,
+  getLocalDate,
+  getLocalTime,
+  getTimestamp,
+  getWeekday,
+  getWeekStart,
+} from "./dates";
 
 const OPTIONS = { seed: 20270111, numRuns: 300 };
 
@@ -14,6 +21,25 @@ test("addDays and getWeekday agree with moment on every date that the API accept
     const expected = moment.utc(date).add(dayCount, "days");
     expect(addDays(date, dayCount)).toBe(expected.format("YYYY-MM-DD"));
     expect(getWeekday(addDays(date, dayCount))).toBe(expected.day());
+  });
+
+  fc.assert(property, OPTIONS);
+});
+
+test("getWeekStart agrees with moment's ISO week", () => {
+  const property = fc.property(dates, date => {
+    expect(getWeekStart(date)).toBe(moment.utc(date).startOf("isoWeek").format("YYYY-MM-DD"));
+  });
+
+  fc.assert(property, OPTIONS);
+});
+
+test("getLocalDate and getLocalTime agree with moment in every zone", () => {
+  const timestamps = fc.integer({ min: Date.parse("1980-01-01"), max: Date.parse("2100-01-01") });
+  const zones = fc.constantFrom(...moment.tz.names());
+  const property = fc.property(timestamps, zones, (timestamp, zone) => {
+    const wallClock = `${getLocalDate(timestamp, zone)} ${getLocalTime(timestamp, zone)}`;
+    expect(wallClock).toBe(moment.tz(timestamp, zone).format("YYYY-MM-DD HH:mm"));
   });
 
   fc.assert(property, OPTIONS);

@@ -19,28 +19,37 @@ export function toInstant(timestamp: number): string {
   return new Date(timestamp).toISOString();
 }
 
+function getZone(timeZone: string): moment.MomentZone {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) throw new RangeError(`timeZone "${timeZone}" is not in the time zone data`);
+  return zone;
+}
+
+/** A Date whose UTC fields are the zone's wall clock. It is many times faster than a moment. */
+export function getWallClock(timestamp: number, timeZone: string): Date {
+  return new Date(timestamp - Math.round(getZone(timeZone).utcOffset(timestamp) * MINUTE_MS));
+}
+
 export function getLocalDate(timestamp: number, timeZone: string): LocalDate {
-  return moment.tz(timestamp, timeZone).format(DATE_FORMAT);
+  return getWallClock(timestamp, timeZone).toISOString().slice(0, DATE_FORMAT.length);
 }
 
 export function getLocalTime(timestamp: number, timeZone: string): LocalTime {
-  return moment.tz(timestamp, timeZone).format("HH:mm");
+  return getWallClock(timestamp, timeZone).toISOString().slice(11, 16);
 }
 
 /** A time that a clock change skips moves forward; a repeated one means its first occurrence. */
 export function getTimestamp(date: LocalDate, time: LocalTime, timeZone: string): number {
-  const zone = moment.tz.zone(timeZone);
-  if (!zone) throw new RangeError(`timeZone "${timeZone}" is not in the time zone data`);
   const wallClockMs = Date.parse(`${date}T${time}Z`);
-  return wallClockMs + Math.round(zone.parse(wallClockMs) * MINUTE_MS);
+  return wallClockMs + Math.round(getZone(timeZone).parse(wallClockMs) * MINUTE_MS);
 }
 
 export function getDayStart(date: LocalDate, timeZone: string): number {
   return getTimestamp(date, "00:00", timeZone);
 }
 
-// Calendar arithmetic runs in UTC, where the device's zone cannot shift a date. The planner calls
-// `addDays` and `getWeekday` for each day of each reminder, so they avoid moment's slow parser.
+// Calendar arithmetic runs in UTC, where the device's zone cannot shift a date. Most of it runs
+// for each day of a list or of a reminder, and so avoids moment's slow parser.
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return toInstant(Date.parse(date) + dayCount * UTC_DAY_MS).slice(0, DATE_FORMAT.length);
@@ -56,7 +65,7 @@ export function getWeekday(date: LocalDate): number {
 }
 
 export function getWeekStart(date: LocalDate): LocalDate {
-  return moment.utc(date).startOf("isoWeek").format(DATE_FORMAT);
+  return addDays(date, -WEEKDAYS_FROM_MONDAY.indexOf(getWeekday(date)));
 }
 
 export function getMonthStart(date: LocalDate): LocalDate {

@@ -39,7 +39,7 @@ export function formatWeekdays(weekdays: readonly number[]): string {
 }
 
 export function formatTime(time: LocalTime, uses24HourClock: boolean): string {
-  return moment.utc(time, "HH:mm").format(uses24HourClock ? "H:mm" : "h:mm A");
+  return moment.utc(Date.parse(`1970-01-01T${time}Z`)).format(uses24HourClock ? "H:mm" : "h:mm A");
 }
 
 export function formatTimestamp(timestamp: number, settings: TimeSettings): string {

@@ -1,7 +1,5 @@
-import moment from "moment-timezone";
-
 import type { Insight, Slot } from "../api/generated";
-import { type LocalTime, MINUTE_MS, WEEKDAYS_FROM_MONDAY } from "./dates";
+import { getWallClock, type LocalTime, WEEKDAYS_FROM_MONDAY } from "./dates";
 
 export const HISTORY_DAY_COUNT = 30;
 export const MIN_COMPLETED_SESSIONS = 5;
@@ -57,12 +55,9 @@ function getHourOfWeek({ weekday, hour }: Slot): number {
 }
 
 export function groupBySlot(intervals: IntervalTotals[], timeZone: string): SlotTotals[] {
-  // Looking the offset up is many times faster than creating a moment for each interval.
-  const zone = moment.tz.zone(timeZone);
   const slots = new Map<number, SlotTotals>();
   for (const interval of intervals) {
-    const offsetMs = (zone?.utcOffset(interval.start) ?? 0) * MINUTE_MS;
-    const wallClock = new Date(interval.start - offsetMs);
+    const wallClock = getWallClock(interval.start, timeZone);
     const slot = { weekday: wallClock.getUTCDay(), hour: wallClock.getUTCHours() };
     const previous = slots.get(getHourOfWeek(slot));
     const totals = addUpSessionTotals(previous ? [previous, interval] : [interval]);
