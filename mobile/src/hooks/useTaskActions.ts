@@ -16,7 +16,7 @@ import {
 import type { AppThunk } from "../store/types";
 import { useCalendar } from "./useCalendar";
 import { usePlayRoutine } from "./useRun";
-import { useAppDispatch, useAppSelector } from "./useStore";
+import { useAppDispatch, useAppStore } from "./useStore";
 
 export interface TaskActions {
   /** Resolves when the screens have been told. Until then the checkbox shows `isDone` itself. */
@@ -39,7 +39,7 @@ export function useTaskActions(): TaskActions {
   const showSnackbar = useShowSnackbar();
   const playRoutine = usePlayRoutine();
   const { today } = useCalendar();
-  const isTimerIdle = useAppSelector(state => state.timer.current.phase === "idle");
+  const store = useAppStore();
 
   function offerUndo(text: string, undo: AppThunk<boolean>): void {
     showSnackbar({ text, action: { label: "Undo", onPress: () => dispatch(undo) } });
@@ -76,6 +76,7 @@ export function useTaskActions(): TaskActions {
         screen: "FocusTab",
         params: { screen: "Focus", params: { taskId: task.id }, pop: true },
       });
+      const isTimerIdle = store.getState().timer.current.phase === "idle";
       if (!isTimerIdle) showSnackbar({ text: "It's up next, after this session." });
     },
     openTimeAttack(task) {

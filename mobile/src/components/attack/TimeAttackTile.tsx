@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../theme";
@@ -8,7 +8,7 @@ import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 
 /** For a `ButtonRow`. */
-export function TimeAttackTile(): ReactNode {
+export const TimeAttackTile = memo(function TimeAttackTile(): ReactNode {
   const navigation = useNavigation();
   return (
     <Card
@@ -24,7 +24,7 @@ export function TimeAttackTile(): ReactNode {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -22,7 +22,7 @@ export function CheckCircle({ isChecked }: { isChecked: boolean }): ReactNode {
     <View style={styles.circle}>
       <View style={[styles.layer, styles.outline, { borderColor: colors.textSecondary }]} />
       <Animated.View style={[styles.layer, { backgroundColor: colors.primary }, fillStyle]}>
-        <Icon name="checkmark" size={18} color="onPrimary" />
+        {isChecked && <Icon name="checkmark" size={18} color="onPrimary" />}
       </Animated.View>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../contexts/ThemeContext";
@@ -21,7 +21,7 @@ function getCaption(timer: Timer, timeSettings: TimeSettings): string {
 }
 
 /** One dot for each session on the way to the doubled break. */
-export function CycleProgress({ timer }: { timer: Timer }): ReactNode {
+export const CycleProgress = memo(function CycleProgress({ timer }: { timer: Timer }): ReactNode {
   const { colors } = useTheme();
   const caption = getCaption(timer, useCalendar());
   const filledColor = timer.phase === "break" ? colors.break : colors.accent;
@@ -52,7 +52,7 @@ export function CycleProgress({ timer }: { timer: Timer }): ReactNode {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

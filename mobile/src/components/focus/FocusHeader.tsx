@@ -1,20 +1,18 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { useLevel } from "../../hooks/useLevel";
+import type { FocusStackParamList, TabScreenProps } from "../../navigation/routes";
 import { Chip } from "../common/Chip";
 import { IconButton } from "../common/IconButton";
 import { SyncIndicator } from "../common/SyncIndicator";
 import { TabHeader } from "../common/TabHeader";
 
-interface FocusHeaderProps {
-  onOpenAlbum(): void;
-  onOpenStats(): void;
-}
-
 const MIN_WIDTH_FOR_LEVEL_ICON = 350;
 
-export function FocusHeader({ onOpenAlbum, onOpenStats }: FocusHeaderProps): ReactNode {
+export const FocusHeader = memo(function FocusHeader(): ReactNode {
+  const navigation = useNavigation<TabScreenProps<FocusStackParamList, "Focus">["navigation"]>();
   const level = useLevel();
   const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_LEVEL_ICON;
 
@@ -26,9 +24,9 @@ export function FocusHeader({ onOpenAlbum, onOpenStats }: FocusHeaderProps): Rea
         accessibilityLabel={`Level ${level}`}
         icon={hasRoomForIcon ? "leaf" : undefined}
         isLarge
-        onPress={onOpenAlbum}
+        onPress={() => navigation.navigate("AlbumTab")}
       />
-      <IconButton icon="stats-chart" label="Stats" onPress={onOpenStats} />
+      <IconButton icon="stats-chart" label="Stats" onPress={() => navigation.navigate("Stats")} />
     </TabHeader>
   );
-}
+});

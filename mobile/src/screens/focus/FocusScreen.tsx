@@ -90,14 +90,7 @@ export function FocusScreen({
   }
 
   return (
-    <Screen
-      header={
-        <FocusHeader
-          onOpenAlbum={() => navigation.navigate("AlbumTab")}
-          onOpenStats={() => navigation.navigate("Stats")}
-        />
-      }
-      footer={areControlsPinned && !run && controls}>
+    <Screen header={<FocusHeader />} footer={areControlsPinned && !run && controls}>
       {run ? <ActiveRunPanel run={run} /> : renderTimer()}
       <NotificationPermissionNotice
         isNeeded={timer.phase === "focus"}

@@ -13,6 +13,7 @@ import { advanceClock, pressByRole } from "../../../dev/testing/renderApp";
 import { buildTask, storeTasks } from "../../../dev/testing/rows";
 import { putRows } from "../../database/rows";
 import { addDays, HOUR_MS, SECOND_MS } from "../../domain/dates";
+import { startSession } from "../../store/timer";
 
 const TODAY = "2027-01-13";
 const TITLE = "Outline the essay";
@@ -78,6 +79,14 @@ describe("the checklist", () => {
     await screen.findByText("1 of 2");
 
     expect(getOtherRowProps()).toBe(propsBeforeToggle);
+  });
+
+  test("re-renders no row when a session starts", async () => {
+    const phone = await openPlanWithTasks({});
+    const propsBeforeStart = screen.getByText(TITLE).props;
+    await act(async () => phone.dispatch(startSession()));
+
+    expect(screen.getByText(TITLE).props).toBe(propsBeforeStart);
   });
 
   test("opens and toggles with 15,000 tasks by reading under 2% of them", async () => {
