@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 
 import { useIdleCount } from "../hooks/useIdleCount";
 import { AlbumStack } from "./AlbumStack";
@@ -16,7 +16,8 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactNode {
   useNotificationNavigation();
   // After the launch the other tabs mount one by one, so that a first visit only has to show them.
-  const idleCount = useIdleCount(4);
+  // A tap interrupts the render of a deferred value.
+  const idleCount = useDeferredValue(useIdleCount(4));
 
   return (
     <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

@@ -5,6 +5,7 @@ import { Divider } from "react-native-paper";
 
 import { useTheme } from "../../contexts/ThemeContext";
 import type { TaskItem } from "../../domain/tasks";
+import { useIdleSlice } from "../../hooks/useIdleSlice";
 import { radius, sizes, spacing } from "../../theme";
 import { FAB_CLEARANCE } from "../common/Fab";
 import type { TaskRowVariant } from "./taskCaption";
@@ -70,6 +71,8 @@ const TaskCell = memo(function TaskCell({
 /** Scrolls itself, so its `Screen` must not. */
 export function TaskList({ sections, onEndReached }: TaskListProps): ReactNode {
   const { taskMenu, openTaskMenu } = useTaskMenu();
+  const allEntries = sections.flatMap(listEntries);
+  const entries = useIdleSlice(allEntries, 2);
 
   function renderEntry(entry: Entry): ReactElement {
     if (entry.type === "node")
@@ -84,14 +87,14 @@ export function TaskList({ sections, onEndReached }: TaskListProps): ReactNode {
   return (
     <>
       <FlashList
-        data={sections.flatMap(listEntries)}
+        data={entries}
         keyExtractor={entry => entry.key}
         getItemType={entry => entry.type}
         renderItem={({ item }) => renderEntry(item)}
         drawDistance={sizes.listDrawDistance}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
-        onEndReached={onEndReached}
+        onEndReached={entries === allEntries ? onEndReached : undefined}
         contentContainerStyle={styles.content}
       />
       {taskMenu}

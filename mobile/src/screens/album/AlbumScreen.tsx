@@ -17,6 +17,7 @@ import { getMonthStart, type LocalDate } from "../../domain/dates";
 import { formatDate } from "../../domain/format";
 import { useAlbumBounds, useAlbumEntries } from "../../hooks/useAlbum";
 import { useCalendar } from "../../hooks/useCalendar";
+import { useIdleSlice } from "../../hooks/useIdleSlice";
 import type {
   AlbumFlowParamList,
   AlbumStackParamList,
@@ -44,7 +45,7 @@ export function AlbumScreen({
   const [chosenMonth, setChosenMonth] = useState<LocalDate | null>(null);
   const month = chosenMonth ?? currentMonth;
   const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
-  const entries = useAlbumEntries(month, entryLimit);
+  const entries = useIdleSlice(useAlbumEntries(month, entryLimit), COLUMN_COUNT);
   const isYear = unit === "year";
 
   const openViewer = useCallback(

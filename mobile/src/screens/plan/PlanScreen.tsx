@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from "react";
+import { useCallback, useDeferredValue, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Fab } from "../../components/common/Fab";
@@ -25,7 +25,7 @@ export function PlanScreen({ navigation }: TabScreenProps<PlanStackParamList, "P
   const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const isCalendarShown = view === "calendar";
-  const isCalendarMounted = useIdleCount(1) > 0 || isCalendarShown;
+  const isCalendarMounted = useDeferredValue(useIdleCount(1)) > 0 || isCalendarShown;
   const selectedDate = pickedDate ?? today;
   const selectDate = useCallback(
     (date: LocalDate) => setPickedDate(date === today ? null : date),
