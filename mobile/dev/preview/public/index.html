@@ -32,8 +32,13 @@
         }
       }
 
-      /* A phone detaches the tabs that are not selected. A browser would draw all five. */
-      [style*="z-index: -1"] > [aria-hidden="true"] {
+      /*
+       * A phone does not draw an unselected tab or a covered screen, and keeps its layout. In a
+       * browser, React Navigation draws the first, and shrinks the second with its lists to nothing.
+       */
+      [style*="z-index: -1"] > [aria-hidden="true"],
+      [style*="display: none"][aria-hidden="true"] {
+        display: flex !important;
         content-visibility: hidden;
       }
 
