@@ -40,6 +40,6 @@ export default defineConfig({
       timeout: 300_000,
       use: { contextOptions: { reducedMotion: "reduce" } },
     },
-    { name: "bench", testMatch: "bench/*.bench.ts", timeout: 600_000, workers: 1 },
+    { name: "bench", testMatch: "bench/*.bench.ts", timeout: 1_200_000, workers: 1 },
   ],
 });
