@@ -30,8 +30,10 @@ export interface RowTypes {
 export type Collection = keyof RowTypes;
 export type StoredRow = RowTypes[Collection] | Tombstone;
 
-/** The collections that the phone pushes. The other two are created by their own routes. */
-export type WritableCollection = Exclude<Collection, "insights" | "albumItems">;
+/** These are created by their own routes. The phone pushes all others. */
+const PULL_ONLY_COLLECTIONS = ["insights", "albumItems"] as const;
+
+export type WritableCollection = Exclude<Collection, (typeof PULL_ONLY_COLLECTIONS)[number]>;
 
 export const TABLE_NAMES: Record<Collection, string> = {
   users: "users",
@@ -50,5 +52,5 @@ export const TABLE_NAMES: Record<Collection, string> = {
 export const COLLECTIONS = Object.keys(TABLE_NAMES) as Collection[];
 
 export const WRITABLE_COLLECTIONS = COLLECTIONS.filter(
-  collection => collection !== "insights" && collection !== "albumItems",
+  collection => !PULL_ONLY_COLLECTIONS.some(name => name === collection),
 );

@@ -19,7 +19,7 @@ import { usePlayRoutine } from "./useRun";
 import { useAppDispatch, useAppStore } from "./useStore";
 
 export interface TaskActions {
-  /** Resolves when the screens have been told. Until then the checkbox shows `isDone` itself. */
+  /** Stores at once, and resolves when `dataChanged` has been dispatched. */
   checkTask(task: PlanTask, isDone: boolean): Promise<void>;
   /** For a task from an earlier day, which would otherwise leave the checklist. */
   completeTaskToday(task: PlanTask): void;

@@ -12,9 +12,16 @@ interface InterfaceState {
   message: string | null;
   /** Rises with every completion on this phone, which makes Pip celebrate. */
   celebrationCount: number;
+  /** For `useDoubleTapGuard`, in epoch milliseconds. */
+  lastGuardedPressAt: number;
 }
 
-const initialState: InterfaceState = { appearance: "system", message: null, celebrationCount: 0 };
+const initialState: InterfaceState = {
+  appearance: "system",
+  message: null,
+  celebrationCount: 0,
+  lastGuardedPressAt: 0,
+};
 
 export const interfaceSlice = createSlice({
   name: "interface",
@@ -29,7 +36,11 @@ export const interfaceSlice = createSlice({
     completionCelebrated(state) {
       state.celebrationCount += 1;
     },
+    guardedPressAccepted(state, action: PayloadAction<number>) {
+      state.lastGuardedPressAt = action.payload;
+    },
   },
 });
 
-export const { appearanceChanged, messageChanged, completionCelebrated } = interfaceSlice.actions;
+export const { appearanceChanged, messageChanged, completionCelebrated, guardedPressAccepted } =
+  interfaceSlice.actions;

@@ -15,14 +15,11 @@ import {
 import type { PlanTask } from "../domain/tasks";
 import { commitChanges } from "./commit";
 import { clockTicked } from "./events";
-import { messageChanged } from "./interfaceSlice";
-import { controlPressed, runChanged, runValue, selectActiveRun } from "./runSlice";
+import { guardedPressAccepted, messageChanged } from "./interfaceSlice";
+import { runChanged, runValue, selectActiveRun } from "./runSlice";
 import { ensureTaskStored, setTaskDone } from "./tasks";
 import { stopSession } from "./timer";
 import type { AppThunk, StartListening } from "./types";
-
-/** Android's double-tap timeout of 300 ms, plus the duration of the second tap. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** A rule of `domain/blocks.ts` or `domain/attack.ts`. It returns `run` when it does not apply. */
 export type RunTransition = (run: Run, now: number) => Run;
@@ -69,16 +66,6 @@ export function updateRun(transition: RunTransition): AppThunk<boolean> {
   };
 }
 
-/** Records a press on a control of the run. Returns false for the second tap of a double tap. */
-export function acceptRunPress(): AppThunk<boolean> {
-  return (dispatch, getState) => {
-    const now = Date.now();
-    if (Math.abs(now - getState().run.lastPressedAt) < DOUBLE_TAP_INTERVAL_MS) return false;
-    dispatch(controlPressed(now));
-    return true;
-  };
-}
-
 /** One clock runs at a time. A break gives way, since stopping it loses nothing. */
 function acquireClock(): AppThunk<boolean> {
   return (dispatch, getState) => {
@@ -96,7 +83,8 @@ function startRun(options: Omit<RunOptions, "id" | "taskId">, task?: PlanTask): 
     if (!dispatch(acquireClock()) || (task && !dispatch(ensureTaskStored(task)))) return false;
     const ids = { id: services.device.generateId(), taskId: task?.id ?? null };
     const now = Date.now();
-    dispatch(controlPressed(now));
+    // The second tap of a double tap on Start would land on Done.
+    dispatch(guardedPressAccepted(now));
     return dispatch(commitRun(createRun({ ...options, ...ids }, now)));
   };
 }

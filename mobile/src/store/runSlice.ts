@@ -7,14 +7,12 @@ interface RunState {
   /** The latest run of this phone. An ended one stays for its summary. */
   current: Run | null;
   isAlarmPlaying: boolean;
-  /** When the user last started a run or pressed one of its controls, in epoch milliseconds. */
-  lastPressedAt: number;
 }
 
 /** Not synced: only the phone that started a run counts its time and sounds its alarm. */
 export const runValue = defineLocalValue<Run | null>("run", null);
 
-const initialState: RunState = { current: null, isAlarmPlaying: false, lastPressedAt: 0 };
+const initialState: RunState = { current: null, isAlarmPlaying: false };
 
 export const runSlice = createSlice({
   name: "run",
@@ -26,9 +24,6 @@ export const runSlice = createSlice({
     alarmChanged(state, action: PayloadAction<boolean>) {
       state.isAlarmPlaying = action.payload;
     },
-    controlPressed(state, action: PayloadAction<number>) {
-      state.lastPressedAt = action.payload;
-    },
   },
   selectors: {
     selectActiveRun: ({ current }): Run | null =>
@@ -36,5 +31,5 @@ export const runSlice = createSlice({
   },
 });
 
-export const { runChanged, alarmChanged, controlPressed } = runSlice.actions;
+export const { runChanged, alarmChanged } = runSlice.actions;
 export const { selectActiveRun } = runSlice.selectors;

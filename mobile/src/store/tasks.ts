@@ -86,7 +86,7 @@ export function setTaskDone(
   };
 }
 
-/** Stores at once but publishes after the next frame, which then draws only the checkbox. */
+/** Stores at once but publishes in a later task, so that a checkbox is drawn before lists are read. */
 export function setTaskDoneDeferred(task: PlanTask, isDone: boolean): AppThunk<Promise<void>> {
   return async dispatch => {
     if (dispatch(storeTaskDone(task, isDone)) !== "stored") return;

@@ -7,6 +7,7 @@ import {
   type Run,
   setRunPaused,
 } from "../../domain/blocks";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useAppDispatch } from "../../hooks/useStore";
 import { endActiveBlock, updateRun } from "../../store/run";
 import { spacing } from "../../theme";
@@ -14,7 +15,6 @@ import { Button } from "../common/Button";
 import { IconButton } from "../common/IconButton";
 import { RUN_LABELS } from "./runLabels";
 import { StepButtons } from "./StepButtons";
-import { useDoubleTapGuard } from "./useDoubleTapGuard";
 
 export function RunControls({ run }: { run: Run }): ReactNode {
   const dispatch = useAppDispatch();

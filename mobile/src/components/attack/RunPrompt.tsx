@@ -12,6 +12,7 @@ import {
   missBlock,
 } from "../../domain/attack";
 import { cancelRun, getCurrentLabel, listPendingBlocks, type Run } from "../../domain/blocks";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useKeepAwake } from "../../hooks/useKeepAwake";
 import { useReplan } from "../../hooks/useReplan";
 import { useActiveRun } from "../../hooks/useRun";
@@ -26,7 +27,6 @@ import { Card } from "../common/Card";
 import { Sheet } from "../common/Sheet";
 import { UserMascot } from "../common/UserMascot";
 import { StepButtons } from "./StepButtons";
-import { useDoubleTapGuard } from "./useDoubleTapGuard";
 
 function getPromptTexts(run: Run): { title: string; message: string } {
   const [nextBlock] = listPendingBlocks(run);

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { extendBlock } from "../../domain/blocks";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useAppDispatch } from "../../hooks/useStore";
 import { updateRun } from "../../store/run";
 import { spacing } from "../../theme";
 import { Button } from "../common/Button";
-import { useDoubleTapGuard } from "./useDoubleTapGuard";
 
 /** A routine's two secondary actions. They share one line at any text size. */
 export function StepButtons({ onSkip }: { onSkip(): void }): ReactNode {

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
 
 import { formatCount } from "../../domain/format";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { useUnsyncedCount } from "../../hooks/useUnsyncedCount";
 import { prepareSignOut, selectHasActiveClock, signOut } from "../../store/auth";
-import { useDoubleTapGuard } from "../attack/useDoubleTapGuard";
 import { ConfirmDialog } from "../common/ConfirmDialog";
 
 interface SignOutDialogProps {

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import {
   Pressable,
   StyleSheet,
@@ -8,30 +8,28 @@ import {
 } from "react-native";
 
 import { opacities } from "../../theme";
+import { usePressSuppression } from "./usePressSuppression";
 
-export interface CellPressableProps extends Omit<PressableProps, "style" | "children"> {
+interface CellPressableProps extends Omit<PressableProps, "style" | "children"> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** True around content that is being swiped, where the end of the swipe must not count as a press. */
-export const PressSuppressionContext = createContext(false);
-
 /**
- * For the controls of a list or a grid. It dims at once while pressed, and mounts several times
- * faster than `SpringPressable`.
+ * For the controls of a list or a grid. It dims at once while pressed, which spares each cell the
+ * animated view of `SpringPressable`.
  */
 export function CellPressable({
   role = "button",
   style,
   ...pressableProps
 }: CellPressableProps): ReactNode {
-  const isPressSuppressed = useContext(PressSuppressionContext);
+  const suppressionProps = usePressSuppression();
 
   return (
     <Pressable
       {...pressableProps}
-      {...(isPressSuppressed && { onPress: undefined, onLongPress: undefined })}
+      {...suppressionProps}
       role={role}
       style={({ pressed }) => [
         style,

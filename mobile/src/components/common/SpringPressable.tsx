@@ -1,4 +1,4 @@
-import { useContext, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -8,7 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { opacities, springConfig } from "../../theme";
-import { PressSuppressionContext } from "./CellPressable";
+import { usePressSuppression } from "./usePressSuppression";
 
 interface SpringPressableProps extends Omit<
   PressableProps,
@@ -28,7 +28,7 @@ export function SpringPressable({
   style,
   ...pressableProps
 }: SpringPressableProps): ReactNode {
-  const isPressSuppressed = useContext(PressSuppressionContext);
+  const suppressionProps = usePressSuppression();
   const scaleRange = useReducedMotion() ? 0 : 1 - pressedScale;
   const restingOpacity = pressableProps.disabled ? opacities.disabled : 1;
   const pressProgress = useSharedValue(0);
@@ -40,7 +40,7 @@ export function SpringPressable({
   return (
     <AnimatedPressable
       {...pressableProps}
-      {...(isPressSuppressed && { onPress: undefined, onLongPress: undefined })}
+      {...suppressionProps}
       role={role}
       onPressIn={() => pressProgress.set(withSpring(1, springConfig))}
       onPressOut={() => pressProgress.set(withSpring(0, springConfig))}

@@ -12,8 +12,9 @@ import { scheduleOnRN } from "react-native-worklets";
 import { useTheme } from "../../contexts/ThemeContext";
 import { springConfig, tones, type Tone } from "../../theme";
 import { AppText } from "./AppText";
-import { CellPressable, PressSuppressionContext } from "./CellPressable";
+import { CellPressable } from "./CellPressable";
 import { Icon, type IconName } from "./Icon";
+import { PressSuppressionContext } from "./usePressSuppression";
 
 export interface SwipeAction {
   label: string;

@@ -33,12 +33,12 @@ export function TaskCheckbox({
   onChange,
   onLongPress,
 }: TaskCheckboxProps): ReactNode {
-  const [isDone, showIsDone] = useOptimistic(task.done);
+  const [isDone, setOptimisticIsDone] = useOptimistic(task.done);
   const shownCaption = isDone ? "" : caption;
 
   function toggleDone(): void {
     startTransition(async () => {
-      showIsDone(!isDone);
+      setOptimisticIsDone(!isDone);
       await onChange(!isDone);
     });
   }

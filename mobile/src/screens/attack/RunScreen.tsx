@@ -7,7 +7,6 @@ import { RunControls } from "../../components/attack/RunControls";
 import { RunDial } from "../../components/attack/RunDial";
 import { RUN_LABELS } from "../../components/attack/runLabels";
 import { RunSummary } from "../../components/attack/RunSummary";
-import { useDoubleTapGuard } from "../../components/attack/useDoubleTapGuard";
 import { Button } from "../../components/common/Button";
 import { ButtonRow } from "../../components/common/ButtonRow";
 import { IconButton } from "../../components/common/IconButton";
@@ -15,6 +14,7 @@ import { NotificationPermissionNotice } from "../../components/common/Notificati
 import { Screen } from "../../components/common/Screen";
 import { StackHeader } from "../../components/common/StackHeader";
 import { cancelRun, isRunActive } from "../../domain/blocks";
+import { useDoubleTapGuard } from "../../hooks/useDoubleTapGuard";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import type { RootScreenProps } from "../../navigation/routes";
 import { undoRunCancellation, updateRun } from "../../store/run";
