@@ -37,11 +37,14 @@ interface RecordedFires {
 
 /** Returns every reminder, with a valid start even when the correction cannot be stored. */
 function correctScheduleStarts(now: number): AppThunk<Reminder[]> {
-  return (dispatch, _getState, { services: { database } }) => {
+  return (dispatch, getState, { services: { database } }) => {
     // A start that is ahead of a slow phone's clock, but not of the server's, is valid.
-    const latestNow = now + Math.max(0, clockOffsetValue.read(database));
+    const latestClockTime = now + Math.max(0, clockOffsetValue.read(database));
     const storedReminders = readReminders(database);
-    const reminders = storedReminders.map(reminder => correctFutureStart(reminder, latestNow));
+    const queuedIds = new Set(getState().outbox.entries.map(entry => entry.id));
+    const reminders = storedReminders.map(reminder =>
+      correctFutureStart(reminder, latestClockTime, !queuedIds.has(reminder.id)),
+    );
     const changes = reminders
       .filter(reminder => !storedReminders.includes(reminder))
       .map<Change>(row => ({ collection: "reminders", row, isBackdated: true }));

@@ -140,3 +140,24 @@ test("a phone whose clock is behind the server's leaves a correct start alone", 
 
   expect(slowPhone.listRows("reminders")).toEqual(phone.listRows("reminders"));
 });
+
+test.each([
+  ["an hour", "2027-01-11T07:03Z"],
+  ["ten days", "2027-01-01T08:03Z"],
+])("a launch on a clock that is %s behind adds no fire before a synced start", async (_, time) => {
+  setTime("2027-01-11T08:02Z");
+  const phone = await createSignedInPhone();
+  await addReminder(phone, { maxRepeats: 3 });
+  await phone.runSync();
+  phone.services.connectivity.setOnline(false);
+  for (const instant of [time, "2027-01-11T08:04Z"]) {
+    await closeApp(phone);
+    setTime(instant);
+    await openApp(phone);
+  }
+
+  await runUntil("2027-01-11T08:20Z");
+
+  expect(phone.listRows("reminderFires")).toEqual([]);
+  expect(listDeliveryTimes(phone)).toEqual([]);
+});

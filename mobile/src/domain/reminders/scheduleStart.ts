@@ -13,11 +13,13 @@ const MAX_CLOCK_SKEW_MS = MINUTE_MS;
  * The new start is `updatedAt`, which the server keeps out of the future. Before the server has seen
  * the row, the time of the save is unknown, and the start is early enough to keep a fire under way.
  */
-export function correctFutureStart(reminder: Reminder, now: number): Reminder {
+export function correctFutureStart(reminder: Reminder, now: number, isSynced: boolean): Reminder {
   const isInFuture = (time: number): boolean => time > now + MAX_CLOCK_SKEW_MS;
   if (!isInFuture(getScheduleStart(reminder))) return reminder;
 
   const updatedAt = Date.parse(reminder.updatedAt);
+  // The server has accepted this updatedAt, so it is this phone's clock that is behind.
+  if (isSynced && isInFuture(updatedAt)) return reminder;
   const start = isInFuture(updatedAt) ? now - MAX_FIRE_DURATION_MS : updatedAt;
   return { ...reminder, scheduleStartsAt: toInstant(start) };
 }
