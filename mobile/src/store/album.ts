@@ -11,9 +11,8 @@ import { toInstant } from "../domain/dates";
 import type { Database } from "../services/database";
 import type { MediaPicker, MediaSource, PickedMedia } from "../services/mediaPicker";
 import { commitChanges } from "./commit";
-import { dataChanged } from "./events";
+import { dataChanged, mediaSyncRequested } from "./events";
 import { deleteMediaFiles, writeAndReleaseFiles } from "./mediaFiles";
-import { mediaSyncRequested } from "./mediaSync";
 import type { AppThunk } from "./types";
 
 export type AddMediaProblem =

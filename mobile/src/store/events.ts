@@ -8,6 +8,9 @@ export const appLaunched = createAction("app/launched");
 /** Rows of these collections were committed, by the user or by a sync. */
 export const dataChanged = createAction<Collection[]>("app/dataChanged");
 
+/** Starts a pass over the media queue without waiting for the backoff. */
+export const mediaSyncRequested = createAction("media/syncRequested");
+
 /** Dispatched every second in the foreground, with the time in epoch milliseconds. */
 export const clockTicked = createAction<number>("app/clockTicked");
 

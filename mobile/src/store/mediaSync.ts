@@ -1,19 +1,16 @@
-import { type Action, createAction, isAnyOf } from "@reduxjs/toolkit";
+import { type Action, isAnyOf } from "@reduxjs/toolkit";
 
 import { dequeueSettledEntries, readMediaQueue, readQueuedUploads } from "../database/mediaQueue";
 import type { MediaQueueEntry } from "../domain/albumMedia";
 import { createRetryLoop, type RetryLoop } from "../sync/retryLoop";
 import { sendDeletion, sendUpload } from "../sync/sendMediaEntry";
 import { throwIfAborted } from "../sync/throwIfAborted";
-import { accountCleared, appLaunched, appStopped, dataChanged } from "./events";
+import { accountCleared, appLaunched, appStopped, dataChanged, mediaSyncRequested } from "./events";
 import { messageChanged } from "./interfaceSlice";
 import { deleteOrphanFiles, evictDeletedImages, writeAndReleaseFiles } from "./mediaFiles";
 import { activeUploadChanged, mediaPassEnded } from "./mediaSlice";
 import { hasReconnected, requestSync, selectCanReachServer } from "./sync";
 import type { AppThunk, StartListening } from "./types";
-
-/** Starts a pass over the media queue without waiting for the backoff. */
-export const mediaSyncRequested = createAction("media/syncRequested");
 
 function sendEntry(entry: MediaQueueEntry, signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api, services: { database, files } }) => {

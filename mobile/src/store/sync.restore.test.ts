@@ -100,10 +100,23 @@ test("a photo that was deleted after the backup stays deleted", async () => {
 
   await phone.runSync();
   expect(listAlbumEntries(phone)).toEqual([]);
-  phone.relaunchApp();
   await flushWork();
 
   expect(phone.api.listRows("albumItems")).toMatchObject([{ deletedAt: expect.any(String) }]);
+});
+
+test("a time zone that changed after the backup is reported again", async () => {
+  const phone = await createSignedInPhone();
+  const restoreBackup = phone.api.createBackup();
+  phone.services.device.setTimeZone("America/New_York");
+  phone.relaunchApp();
+  await phone.runSync();
+  restoreBackup();
+
+  await phone.runSync();
+  await phone.runSync();
+
+  expect(phone.api.listRows("users")).toMatchObject([{ timezone: "America/New_York" }]);
 });
 
 test("any order of edits, syncs, backups and restores ends with each task's latest edit", async () => {

@@ -5,7 +5,7 @@ import { formatCount } from "../domain/format";
 import type { SyncOutcome } from "../sync/syncReply";
 import { synchronizeRows } from "../sync/synchronize";
 import { reportTimeZone } from "../sync/timeZone";
-import { accountCleared, appLaunched, appStopped, dataChanged } from "./events";
+import { accountCleared, appLaunched, appStopped, dataChanged, mediaSyncRequested } from "./events";
 import { messageChanged } from "./interfaceSlice";
 import { outboxLoaded, syncActivityChanged } from "./outboxSlice";
 import type { RootState } from "./rootReducer";
@@ -48,10 +48,12 @@ export function requestSyncWithTimeout(timeoutMs: number): AppThunk<Promise<void
     });
 }
 
-function publishOutcome({ changedCollections, refusedCount }: SyncOutcome): AppThunk {
+function publishOutcome(outcome: SyncOutcome): AppThunk {
+  const { changedCollections, refusedCount, hasQueuedMedia } = outcome;
   return (dispatch, _getState, { services }) => {
     dispatch(outboxLoaded(readOutbox(services.database)));
     if (changedCollections.length > 0) dispatch(dataChanged(changedCollections));
+    if (hasQueuedMedia) dispatch(mediaSyncRequested());
     if (refusedCount > 0) {
       const changes = formatCount(refusedCount, "change");
       dispatch(messageChanged(`${changes} couldn't be saved to your account.`));

@@ -3,6 +3,7 @@ import { requeueDeletions } from "../database/mediaQueue";
 import { enqueueAllRows } from "../database/outbox";
 import type { Database } from "../services/database";
 import { syncCursorValue } from "./syncReply";
+import { reportedTimeZoneValue } from "./timeZone";
 
 /** The latest restore of the server's database that this phone has handled, in epoch milliseconds. */
 const handledRestoreValue = defineLocalValue("handledRestoreAt", 0);
@@ -20,6 +21,7 @@ export function startRestoreRecovery(database: Database, restoredAt: string): vo
     enqueueAllRows(database);
     requeueDeletions(database);
     syncCursorValue.write(database, 0);
+    reportedTimeZoneValue.write(database, null);
     handledRestoreValue.write(database, Date.parse(restoredAt));
   });
 }

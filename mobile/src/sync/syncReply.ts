@@ -11,6 +11,8 @@ export interface SyncOutcome {
   changedCollections: Collection[];
   /** Changes that were dropped for a reason that the user should hear about. */
   refusedCount: number;
+  /** Whether entries were added to the media queue. */
+  hasQueuedMedia?: boolean;
 }
 
 /** Stores a reply's rows, its cursor and the acknowledgement of `sentEntries` in one transaction. */

@@ -53,7 +53,7 @@ async function exchangeChanges(context: SyncContext, entries: OutboxEntry[]): Pr
   if (restoredAt && isNewRestore(database, restoredAt)) {
     // The reply is discarded, since its rows and rejections come from data that is out of date.
     startRestoreRecovery(database, restoredAt);
-    context.onStored({ changedCollections: ["albumItems"], refusedCount: 0 });
+    context.onStored({ changedCollections: ["albumItems"], refusedCount: 0, hasQueuedMedia: true });
     return true;
   }
   context.onStored(storeSyncReply(database, entries, response.data));

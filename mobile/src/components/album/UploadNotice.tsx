@@ -4,7 +4,7 @@ import type { QueuedUpload } from "../../domain/albumMedia";
 import { formatCount } from "../../domain/format";
 import { useQueuedUploads } from "../../hooks/useAlbum";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
-import { mediaSyncRequested } from "../../store/mediaSync";
+import { mediaSyncRequested } from "../../store/events";
 import { Notice } from "../common/Notice";
 
 /** Explains why uploads are not moving, in whichever month they are. Otherwise renders nothing. */
