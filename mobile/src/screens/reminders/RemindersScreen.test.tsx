@@ -84,6 +84,16 @@ test("switching on a single date that has passed opens the editor", async () => 
   expect(await screen.findByRole("heading", { name: "Edit reminder" })).toBeVisible();
 });
 
+test("switching on a single date that passed while it was off opens the editor", async () => {
+  await openTab({ recurrence: "date", date: "2027-01-11" });
+  await pressByRole("switch", "Take medication");
+  await advanceClock(31 * MINUTE_MS);
+
+  await pressByRole("switch", "Take medication");
+
+  expect(await screen.findByRole("heading", { name: "Edit reminder" })).toBeVisible();
+});
+
 test.each([
   ["notifications", "Notifications are off"],
   ["exactAlarms", "Alerts may come late"],

@@ -14,9 +14,11 @@ import { PendingFireCard } from "../../components/reminders/PendingFireCard";
 import { ReminderRow } from "../../components/reminders/ReminderRow";
 import { useLocationAccess } from "../../components/reminders/useLocationAccess";
 import { useShowSnackbar } from "../../contexts/SnackbarContext";
+import { findNextOccurrence } from "../../domain/reminders/occurrences";
 import type { Reminder } from "../../domain/reminders/types";
+import { useCalendar } from "../../hooks/useCalendar";
 import { usePermission } from "../../hooks/usePermission";
-import { type ReminderItem, usePendingFires, useReminderItems } from "../../hooks/useReminders";
+import { usePendingFires, useReminderItems } from "../../hooks/useReminders";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import type { RemindersStackParamList, TabScreenProps } from "../../navigation/routes";
 import { requestReconcile } from "../../store/notifications";
@@ -27,6 +29,7 @@ export function RemindersScreen({
 }: TabScreenProps<RemindersStackParamList, "Reminders">): ReactNode {
   const dispatch = useAppDispatch();
   const showSnackbar = useShowSnackbar();
+  const { timeZone } = useCalendar();
   const items = useReminderItems();
   const pendingFires = usePendingFires();
   const isGeofenceRefused = useAppSelector(state => state.notifications.isGeofenceRefused);
@@ -40,9 +43,13 @@ export function RemindersScreen({
     navigation.navigate("ReminderEditor", { reminderId });
   }
 
-  async function toggleReminder(item: ReminderItem, isOn: boolean): Promise<void> {
-    const { reminder, nextOccurrence } = item;
-    if (isOn && reminder.trigger === "time" && !nextOccurrence) {
+  async function toggleReminder(reminder: Reminder, isOn: boolean): Promise<void> {
+    // A reminder that is off stores no fire, so its row's next occurrence may have passed unnoticed.
+    if (
+      isOn &&
+      reminder.trigger === "time" &&
+      !findNextOccurrence(reminder, Date.now(), timeZone)
+    ) {
       showSnackbar({ text: "Its time has passed. Pick a new one." });
       openEditor(reminder.id);
     } else if (isOn && reminder.trigger === "place" && !(await requestAccess())) {
@@ -65,7 +72,7 @@ export function RemindersScreen({
               key={item.reminder.id}
               item={item}
               onPress={() => openEditor(item.reminder.id)}
-              onToggle={isOn => void toggleReminder(item, isOn)}
+              onToggle={isOn => void toggleReminder(item.reminder, isOn)}
             />
           ))}
         </RowGroup>
