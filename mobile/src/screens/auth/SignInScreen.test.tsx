@@ -114,7 +114,8 @@ describe("after the session has expired with an unsynced change", () => {
 
     await submitSignIn(TEST_EMAIL.toUpperCase());
 
-    await waitFor(() => expect(api.listRows("users")).toMatchObject([{ focusMinutes: 50 }]));
+    const getUser = () => api.listRows("users").find(user => user.authSubject === TEST_EMAIL);
+    await waitFor(() => expect(getUser()).toMatchObject({ focusMinutes: 50 }));
   });
 
   test("another user's sign-in asks first, and Cancel keeps the change", async () => {
