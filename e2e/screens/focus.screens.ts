@@ -51,6 +51,8 @@ test("Focus in the doubled break", async ({ page, account }) => {
 
 test("Focus after a render error", async ({ page, account }) => {
   await launchApp(page, { account, time });
+  // Me is the last tab to mount in idle time, and only Stats is to fail.
+  await page.getByText("Delete account").waitFor({ state: "attached" });
   await page.evaluate(() => {
     window.preview.runtime.services.database.selectAll = () => {
       throw new Error("disk I/O error");

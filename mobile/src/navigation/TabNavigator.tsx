@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useDeferredValue, type ReactNode } from "react";
+import { useDeferredValue, type ReactElement, type ReactNode } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 
+import { CrashFallback } from "../components/common/CrashFallback";
 import { useIdleCount } from "../hooks/useIdleCount";
 import { AlbumStack } from "./AlbumStack";
 import { FocusStack } from "./FocusStack";
@@ -13,6 +15,11 @@ import { useNotificationNavigation } from "./useNotificationNavigation";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+/** A tab that fails to render, also while it is hidden, leaves the others usable. */
+function renderTabLayout({ children }: { children: ReactElement }): ReactElement {
+  return <ErrorBoundary FallbackComponent={CrashFallback}>{children}</ErrorBoundary>;
+}
+
 export function TabNavigator(): ReactNode {
   useNotificationNavigation();
   // After the launch the other tabs mount one by one, so that a first visit only has to show them.
@@ -20,7 +27,10 @@ export function TabNavigator(): ReactNode {
   const idleCount = useDeferredValue(useIdleCount(4));
 
   return (
-    <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenLayout={renderTabLayout}
+      screenOptions={{ headerShown: false }}>
       <Tab.Screen name="FocusTab" component={FocusStack} />
       <Tab.Screen name="PlanTab" component={PlanStack} options={{ lazy: idleCount < 1 }} />
       <Tab.Screen name="AlbumTab" component={AlbumStack} options={{ lazy: idleCount < 3 }} />

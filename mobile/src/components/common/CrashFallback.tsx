@@ -4,7 +4,7 @@ import type { FallbackProps } from "react-error-boundary";
 import { ErrorState } from "./ErrorState";
 import { Screen } from "./Screen";
 
-/** Replaces the navigator after a render error. It reads no data, which may be what failed. */
+/** Replaces a tab or the navigator after a render error. It reads no data, which may be what failed. */
 export function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (
     <Screen>
