@@ -9,7 +9,11 @@ interface PaneProps {
 /** Fills its parent. Hidden content keeps its layout, state and scroll position. */
 export function Pane({ isShown, children }: PaneProps): ReactNode {
   return (
-    <View aria-hidden={!isShown} style={[StyleSheet.absoluteFill, !isShown && styles.hidden]}>
+    // A flattened pane would have its native views removed and inserted again at each switch.
+    <View
+      collapsable={false}
+      aria-hidden={!isShown}
+      style={[StyleSheet.absoluteFill, !isShown && styles.hidden]}>
       {children}
     </View>
   );
