@@ -1,9 +1,11 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { getLocalDate } from "../../domain/dates";
 import { formatDayAndTime, formatFire, formatSchedule } from "../../domain/reminders/labels";
 import { getScheduleStart } from "../../domain/reminders/occurrences";
+import type { Reminder } from "../../domain/reminders/types";
 import { useCalendar } from "../../hooks/useCalendar";
 import { usePermission } from "../../hooks/usePermission";
 import { useReminderActions } from "../../hooks/useReminderActions";
@@ -18,8 +20,7 @@ import { Switch } from "../common/Switch";
 
 interface ReminderRowProps {
   item: ReminderItem;
-  onPress(): void;
-  onToggle(isOn: boolean): void;
+  onToggle(reminder: Reminder, isOn: boolean): Promise<void>;
 }
 
 interface Status {
@@ -50,8 +51,12 @@ function getStatus(item: ReminderItem, calendar: Calendar): Status | null {
   return { text: formatFire(latestFire, calendar), color };
 }
 
-export function ReminderRow({ item, onPress, onToggle }: ReminderRowProps): ReactNode {
+export const ReminderRow = memo(function ReminderRow({
+  item,
+  onToggle,
+}: ReminderRowProps): ReactNode {
   const { reminder, nextOccurrence } = item;
+  const navigation = useNavigation();
   const calendar = useCalendar();
   const location = usePermission("locationAlways");
   const { removeReminder } = useReminderActions();
@@ -79,7 +84,7 @@ export function ReminderRow({ item, onPress, onToggle }: ReminderRowProps): Reac
       <View style={styles.row}>
         <CellPressable
           aria-label={[reminder.title, schedule, status?.text].filter(Boolean).join(", ")}
-          onPress={() => onPress()}
+          onPress={() => navigation.navigate("ReminderEditor", { reminderId: reminder.id })}
           style={[styles.content, needsPermission && styles.contentAboveLink]}>
           {hasIcon && (
             <IconTile
@@ -99,7 +104,11 @@ export function ReminderRow({ item, onPress, onToggle }: ReminderRowProps): Reac
             )}
           </View>
         </CellPressable>
-        <Switch label={reminder.title} isOn={reminder.enabled && canFire} onChange={onToggle} />
+        <Switch
+          label={reminder.title}
+          isOn={reminder.enabled && canFire}
+          onChange={isOn => void onToggle(reminder, isOn)}
+        />
       </View>
       {needsPermission && (
         <CellPressable
@@ -112,7 +121,7 @@ export function ReminderRow({ item, onPress, onToggle }: ReminderRowProps): Reac
       )}
     </SwipeableRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

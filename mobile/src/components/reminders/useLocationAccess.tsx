@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from "react";
+import { useCallback, useRef, useState, type ReactNode } from "react";
 
 import { useServices } from "../../contexts/ServicesContext";
 import { usePermission } from "../../hooks/usePermission";
@@ -31,7 +31,7 @@ export function useLocationAccess(): LocationAccess {
   const [isPrompting, setIsPrompting] = useState(false);
   const notifyDismissed = useRef<() => void>(null);
 
-  async function requestAccess(): Promise<boolean> {
+  const requestAccess = useCallback(async () => {
     if ((await permissions.getStatus("locationAlways")) === "requestable") {
       setStep("disclosure");
       setIsVisible(true);
@@ -40,7 +40,7 @@ export function useLocationAccess(): LocationAccess {
       });
     }
     return (await permissions.getStatus("locationAlways")) === "granted";
-  }
+  }, [permissions]);
 
   async function showSystemPrompt(): Promise<void> {
     setIsPrompting(true);

@@ -27,6 +27,17 @@ test("a row shows its schedule and its next time", async () => {
   expect(screen.getByText("Next: on Thursday at 19:00")).toBeVisible();
 });
 
+test("a switch re-renders no other row", async () => {
+  const phone = await openTab();
+  await act(() => addReminder(phone, { title: "Water the plants" }));
+  const propsBeforeSwitch = screen.getByText("Water the plants").props;
+
+  await pressByRole("switch", "Take medication");
+
+  expect(getSwitch()).not.toBeChecked();
+  expect(screen.getByText("Water the plants").props).toBe(propsBeforeSwitch);
+});
+
 test("switching a reminder off cancels its notifications", async () => {
   const phone = await openTab();
 

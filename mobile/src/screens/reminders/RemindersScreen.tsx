@@ -12,52 +12,28 @@ import { SyncIndicator } from "../../components/common/SyncIndicator";
 import { TabHeader } from "../../components/common/TabHeader";
 import { PendingFireCard } from "../../components/reminders/PendingFireCard";
 import { ReminderRow } from "../../components/reminders/ReminderRow";
-import { useLocationAccess } from "../../components/reminders/useLocationAccess";
-import { useShowSnackbar } from "../../contexts/SnackbarContext";
-import { findNextOccurrence } from "../../domain/reminders/occurrences";
+import { useReminderToggle } from "../../components/reminders/useReminderToggle";
 import type { Reminder } from "../../domain/reminders/types";
-import { useCalendar } from "../../hooks/useCalendar";
 import { usePermission } from "../../hooks/usePermission";
 import { usePendingFires, useReminderItems } from "../../hooks/useReminders";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import type { RemindersStackParamList, TabScreenProps } from "../../navigation/routes";
 import { requestReconcile } from "../../store/notifications";
-import { setReminderEnabled } from "../../store/reminders";
 
 export function RemindersScreen({
   navigation,
 }: TabScreenProps<RemindersStackParamList, "Reminders">): ReactNode {
   const dispatch = useAppDispatch();
-  const showSnackbar = useShowSnackbar();
-  const { timeZone } = useCalendar();
   const items = useReminderItems();
   const pendingFires = usePendingFires();
   const isGeofenceRefused = useAppSelector(state => state.notifications.isGeofenceRefused);
   const hasReconcileFailed = useAppSelector(state => state.notifications.hasReconcileFailed);
   const notifications = usePermission("notifications");
-  const location = usePermission("locationAlways");
-  const { requestAccess, accessSheet } = useLocationAccess();
+  const { toggleReminder, accessSheet } = useReminderToggle();
   const retryAction = { label: "Try again", onPress: () => void dispatch(requestReconcile()) };
 
-  function openEditor(reminderId?: string): void {
-    navigation.navigate("ReminderEditor", { reminderId });
-  }
-
-  async function toggleReminder(reminder: Reminder, isOn: boolean): Promise<void> {
-    // A reminder that is off stores no fire, so its row's next occurrence may have passed unnoticed.
-    if (
-      isOn &&
-      reminder.trigger === "time" &&
-      !findNextOccurrence(reminder, Date.now(), timeZone)
-    ) {
-      showSnackbar({ text: "Its time has passed. Pick a new one." });
-      openEditor(reminder.id);
-    } else if (isOn && reminder.trigger === "place" && !(await requestAccess())) {
-      const action = { label: "Open settings", onPress: location.openSettings };
-      showSnackbar({ text: "Set location to “Always” to switch this on.", action });
-    } else {
-      dispatch(setReminderEnabled(reminder.id, isOn));
-    }
+  function openEditor(): void {
+    navigation.navigate("ReminderEditor", {});
   }
 
   function renderSection(title: string, trigger: Reminder["trigger"]): ReactNode {
@@ -68,12 +44,7 @@ export function RemindersScreen({
         <SectionHeader title={title} variant="rowTitle" />
         <RowGroup>
           {sectionItems.map(item => (
-            <ReminderRow
-              key={item.reminder.id}
-              item={item}
-              onPress={() => openEditor(item.reminder.id)}
-              onToggle={isOn => void toggleReminder(item.reminder, isOn)}
-            />
+            <ReminderRow key={item.reminder.id} item={item} onToggle={toggleReminder} />
           ))}
         </RowGroup>
       </>
