@@ -13,7 +13,7 @@ export interface StoredDatabase extends Database {
 
 const FILE_KEY = "file";
 /** Copying the whole file is a cost that no phone has, so it waits until the result is drawn. */
-const SAVE_DELAY_MS = 500;
+const SAVE_DELAY_MS = 3_000;
 
 function wrapConnection(connection: SqlJsDatabase): Database {
   // Otherwise every query checks for a journal in the emulated file system, which is slow.
