@@ -30,11 +30,11 @@ export function storeChanges(
   };
 }
 
-/** Makes the screens, the notifications and the sync follow rows that `storeChanges` stored. */
+/** Makes the screens, the notifications and the sync follow rows that were just stored. */
 export function publishChanges(collections: Collection[]): AppThunk {
   return (dispatch, _getState, { services: { database } }) => {
     dispatch(outboxLoaded(readOutbox(database)));
-    dispatch(dataChanged(collections));
+    if (collections.length > 0) dispatch(dataChanged(collections));
   };
 }
 

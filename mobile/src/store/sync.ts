@@ -1,13 +1,13 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 
-import { readOutbox } from "../database/outbox";
 import { formatCount } from "../domain/format";
 import type { SyncOutcome } from "../sync/syncReply";
 import { synchronizeRows } from "../sync/synchronize";
 import { reportTimeZone } from "../sync/timeZone";
-import { accountCleared, appLaunched, appStopped, dataChanged, mediaSyncRequested } from "./events";
+import { publishChanges } from "./commit";
+import { accountCleared, appLaunched, appStopped, mediaSyncRequested } from "./events";
 import { messageChanged } from "./interfaceSlice";
-import { outboxLoaded, syncActivityChanged } from "./outboxSlice";
+import { syncActivityChanged } from "./outboxSlice";
 import type { RootState } from "./rootReducer";
 import type { AppThunk, StartListening } from "./types";
 
@@ -50,9 +50,8 @@ export function requestSyncWithTimeout(timeoutMs: number): AppThunk<Promise<void
 
 function publishOutcome(outcome: SyncOutcome): AppThunk {
   const { changedCollections, refusedCount, hasQueuedMedia } = outcome;
-  return (dispatch, _getState, { services }) => {
-    dispatch(outboxLoaded(readOutbox(services.database)));
-    if (changedCollections.length > 0) dispatch(dataChanged(changedCollections));
+  return dispatch => {
+    dispatch(publishChanges(changedCollections));
     if (hasQueuedMedia) dispatch(mediaSyncRequested());
     if (refusedCount > 0) {
       const changes = formatCount(refusedCount, "change");
