@@ -1,10 +1,10 @@
 import { useSyncExternalStore } from "react";
-import { useStore } from "react-redux";
 
 import { getLocalTime } from "../domain/dates";
 import { type PlanTask, selectNextTask } from "../domain/tasks";
 import { FOCUS_MINUTES_RANGE } from "../domain/timer";
 import { useCalendar } from "./useCalendar";
+import { useAppStore } from "./useStore";
 import { useCurrentItems, useTask } from "./useTasks";
 
 export interface NextTask {
@@ -23,7 +23,7 @@ export function useNextTask(pickedId: string | null | undefined): NextTask {
   const { timeZone } = useCalendar();
   const todayTasks = todayItems.filter(item => !item.stepCount).map(item => item.task);
   // The store's clock tick selects again, and the caller renders only when another task is due.
-  const todayTask = useSyncExternalStore(useStore().subscribe, () =>
+  const todayTask = useSyncExternalStore(useAppStore().subscribe, () =>
     selectNextTask(todayTasks, getLocalTime(Date.now(), timeZone)),
   );
 
